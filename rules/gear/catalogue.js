@@ -46,7 +46,8 @@ function letterBands(prefix) {
 
 /**
  * Everything that differs between kinds of gear. `measures` gives the ways a size can be stated,
- * with the believable range of each; `main` is in `unit`. `titleWords` (folded) name the category
+ * with the believable range of each; `main` is in `unit`. `withoutUnit` says which measure a
+ * bare number is where the ranges overlap. `titleWords` (folded) name the category
  * or one of its sub-types in a title.
  */
 export const CATALOGUE = {
@@ -69,6 +70,7 @@ export const CATALOGUE = {
     unit: 'cm',
     sizeExample: '138 × 41',
     measures: { main: [70, 330], litres: [5, 260] },
+    withoutUnit: { main: [116, 240], litres: [20, 115] },
     sizeBands: [
       ...bandsAt('board', 'main', [130, 135, 140, 145, 160]),
       ...bandsAt('litres', 'litres', [50, 70, 90, 110], ' L'),

@@ -117,7 +117,6 @@ export default {
   priceProblem: {
     notANumber: 'Gib den Preis in Ziffern ein, zum Beispiel 650.',
     negative: 'Ein Preis kann nicht negativ sein.',
-    zero: 'Gib einen Preis über 0 ein.',
     tooHigh: 'Dieser Preis ist zu hoch.',
     separators:
       'Die Punkte, Kommas oder Leerzeichen sind nicht eindeutig. Schreib zum Beispiel 1250 oder 1250,50.',

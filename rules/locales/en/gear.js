@@ -117,7 +117,6 @@ export default {
   priceProblem: {
     notANumber: 'Enter the price in digits, such as 650.',
     negative: 'A price can’t be negative.',
-    zero: 'Enter a price above 0.',
     tooHigh: 'That price is too high.',
     separators:
       'The dots, commas or spaces can be read in several ways. Write it like 1250 or 1250.50.',
