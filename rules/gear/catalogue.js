@@ -70,6 +70,8 @@ export const CATALOGUE = {
     unit: 'cm',
     sizeExample: '138 × 41',
     measures: { main: [70, 330], litres: [5, 260] },
+    // Foil boards are chosen by volume, so from here up their length gives no band.
+    bandedFrom: { litres: 45 },
     withoutUnit: { main: [116, 240], litres: [20, 115] },
     sizeBands: [
       ...bandsAt('board', 'main', [130, 135, 140, 145, 160]),
@@ -153,7 +155,7 @@ export const CATALOGUE = {
     sizeBands: letterBands('wetsuit'),
     facts: ['fit', 'repairs'],
     titleWords: {
-      any: 'wetsuit, wetsuits, wet suit, neo, neopren, neoprenanzug, neopreno, combinaison',
+      any: 'wetsuit, wetsuits, wet suit, neopren, neoprenanzug, neopreno, combinaison',
       full_suit: 'fullsuit, full suit, steamer',
       shorty: 'shorty, shortie, springsuit',
       drysuit: 'drysuit, dry suit, trockenanzug',

@@ -113,7 +113,8 @@ const BARE_UNITS = { litres: 'L', mastCm: 'cm' };
 
 /**
  * The measures of one category that plain size text states, as `{measure, value, upTo?, label}`.
- * A number without a unit counts only where it is believable for that gear.
+ * A number without a unit counts only where it is believable for that gear, and is marked `isBare`.
+ * The first of several values counts, and is marked `hasRival`.
  */
 export function findMeasures(gear, plain) {
   const measures = Object.keys(gear.measures).filter(
@@ -133,8 +134,12 @@ export function findMeasures(gear, plain) {
       if (!reading || reading.value < least || reading.value > most)
         return whole;
       const { text, ...stated } = reading;
-      if (!found.has(measure))
-        found.set(measure, { measure, ...stated, value: text ?? stated.value });
+      const value = text ?? stated.value;
+      const isBare = expression === BARE_NUMBER;
+      const first = found.get(measure);
+      if (!first) found.set(measure, { measure, ...stated, value, isBare });
+      else if (first.isBare === isBare && first.value !== value)
+        first.hasRival = true;
       return `${lead};`;
     });
   }

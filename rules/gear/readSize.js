@@ -41,7 +41,7 @@ export function readSize(category, text) {
   for (const { measure, value } of found) size[measure] = value;
   return {
     ...size,
-    band: gear.sizeBands.find(band => isInBand(size, band))?.id ?? null,
+    band: bandOf(gear, size),
     label: found.map(({ label }) => label).join(letter ? ' ' : ' · '),
   };
 }
@@ -66,6 +66,14 @@ export function isNearSize(category, wantedText, offeredText) {
       return offer >= value * (1 - share) && offer <= upTo * (1 + share);
     },
   );
+}
+
+function bandOf(gear, size) {
+  const fitting = gear.sizeBands.filter(band => isInBand(size, band));
+  const leading = fitting.find(
+    ({ measure }) => size[measure] >= gear.bandedFrom?.[measure],
+  );
+  return (leading ?? fitting[0])?.id ?? null;
 }
 
 function isInBand(size, band) {
