@@ -26,11 +26,11 @@ const phone = platform => ({
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [
     '<rootDir>/testing/native/install.js',
+    '<rootDir>/testing/setup.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
 });
 
 module.exports = {

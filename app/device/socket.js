@@ -1,0 +1,4 @@
+export const openSocket = (url, accessToken) =>
+  new WebSocket(url, undefined, {
+    headers: { Authorization: `Bearer ${accessToken}` },
+  });

@@ -1,0 +1,60 @@
+// What a test can do to the phone that the app runs on.
+import { resetState, state } from './state';
+
+const cutConnections = () => [...state.connections].forEach(cut => cut());
+
+/** `status` is 'granted', 'denied', 'undecided' or 'unavailable'. */
+const permissionSetter =
+  name =>
+  (status, { answer = 'granted' } = {}) => {
+    state.permissions[name] = status;
+    state.promptAnswers[name] = answer;
+  };
+
+export const phone = {
+  setLocationPermission: permissionSetter('location'),
+  setCameraPermission: permissionSetter('camera'),
+  setTrackingPermission: permissionSetter('tracking'),
+
+  /** `{lat, lng}`, or null for no fix. */
+  setPosition(position) {
+    state.position = position;
+  },
+
+  setOnline(online) {
+    state.online = online;
+    if (!online) {
+      cutConnections();
+    }
+    state.networkListeners.forEach(listener => listener());
+  },
+
+  setLocale(languageTag, { metric = true } = {}) {
+    Object.assign(state, { locale: languageTag, metric });
+  },
+
+  /** What the next picker returns. With nothing queued, the user cancels. */
+  queuePickedPhotos(count, look = {}) {
+    state.pickedPhotos = Array(count).fill({
+      width: 800,
+      height: 600,
+      format: 'jpeg',
+      ...look,
+    });
+  },
+
+  /** What Google or Apple hand over next. With null, the user cancels. */
+  setSocialToken(token) {
+    state.socialToken = token;
+  },
+
+  sharedLinks: () => state.shared,
+  timesSettingsOpened: () => state.settingsOpened,
+
+  /** A new phone: online, permissions granted, nothing stored. */
+  reset() {
+    cutConnections();
+    resetState();
+    phone.setOnline(true);
+  },
+};
