@@ -19,14 +19,12 @@ function placeInCatalogue(id) {
 /** Every known model, as `{brand, model, key, category, subtype?}`. */
 export const MODELS = BRANDS.flatMap(({ name, models }) =>
   Object.entries(models).flatMap(([id, names]) =>
-    names
-      .split(', ')
-      .map(model => ({
-        brand: name,
-        model,
-        key: modelKey(model),
-        ...placeInCatalogue(id),
-      })),
+    names.split(', ').map(model => ({
+      brand: name,
+      model,
+      key: modelKey(model),
+      ...placeInCatalogue(id),
+    })),
   ),
 );
 

@@ -107,7 +107,7 @@ const NOTATIONS = {
 };
 // A number followed by one of these measures something else.
 const OTHER_UNIT =
-  '(?! ?(?:[€$£%"\']|(?:eur|euros?|kg|mm|cm|m|l|lines?|leiner|struts?|sessions?|years?|jahre?)\\b))';
+  '(?! ?(?:[€$£%"\']|(?:eur|euros?|kg|mm|cm|m|l|lines?|leiner|struts?|sessions?|times|mal|veces|fois|days?|tage|months?|monate|seasons?|years?|jahre?)\\b))';
 const BARE_NUMBER = pattern(AMOUNT + OTHER_UNIT);
 const BARE_UNITS = { litres: 'L', mastCm: 'cm' };
 

@@ -9,8 +9,8 @@ const FIRST_YEAR = 1995;
 // These also name the sport, as in "kite helmet".
 const SPORTS = ['kite', 'wing', 'foil'];
 
-const SALES_TALK =
-  /\b(?:for sale|looking for|searching for|wanted|wtb|selling|zu verkaufen|verkaufe|suche|biete|se vende|vendo|busco|a vendre|vends|(?:re)?cherche)\b/g;
+const FILLER =
+  /\b(?:north sea(?!s)|for sale|looking for|searching for|wanted|wtb|selling|zu verkaufen|verkaufe|suche|biete|se vende|vendo|busco|a vendre|vends|(?:re)?cherche)\b/g;
 const PRICE =
   /[€$£] ?\d[\d.,]{0,9}|\b\d[\d.,]{0,9}-? ?(?:[€$£]|(?:eur|euros?|usd|chf|gbp|vb|obo)\b)/g;
 const LINE_LENGTH = /\b\d\d ?m (?:lines?|leinen|lineas|lignes)\b|\b2\d ?m\b/g;
@@ -32,7 +32,7 @@ export function readTitle(
   { category: chosen, year: currentYear = new Date().getFullYear() } = {},
 ) {
   const plain = plainSizeText(title)
-    .replace(SALES_TALK, ' ')
+    .replace(FILLER, ' ')
     .replace(PRICE, ';')
     .trim();
   const [item, extras] = splitOffExtras(plain.replace(LINE_LENGTH, ';'));

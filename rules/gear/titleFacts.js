@@ -25,7 +25,7 @@ const PHRASES = {
       'no',
       anyOf(
         ...without(BAR),
-        String.raw`\b(?:kite ?only|only kite|nur (?:der )?(?:kite|schirm)|solo (?:la )?cometa|aile (?:nue|seule))\b`,
+        String.raw`\b(?:kite ?only|only kite|nur (?:der )?(?:kite|schirm)|solo (?:la )?cometa|aile seule|nue)\b`,
       ),
     ],
     // A bar that is only on offer is not included.

@@ -37,7 +37,7 @@ export const BOARD_BRANDS = [
   },
   {
     name: 'Firewire',
-    models: { surfboard: 'Vader, Vanguard, Evo' },
+    models: { surfboard: 'Vader, Vanguard' },
   },
   {
     name: 'Appletree',
