@@ -1,0 +1,5 @@
+import { Header, Screen } from '../shared';
+
+export default function FeedScreen() {
+  return <Screen header={<Header logo title="Feed" />} />;
+}

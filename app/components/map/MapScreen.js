@@ -1,0 +1,5 @@
+import { Header, Screen } from '../shared';
+
+export default function MapScreen() {
+  return <Screen header={<Header logo title="Map" />} />;
+}

@@ -1,0 +1,20 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(({ radius, space }) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.sm,
+  },
+  round: { borderRadius: radius.round },
+  count: {
+    minWidth: 18,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radius.round,
+  },
+}));

@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useOpenListing } from '../../hooks/useListingCache';
+import Badge from './Badge';
+import useStyles from './ListingCard.styles';
+import ListingThumb from './ListingThumb';
+import Price from './Price';
+import { Skeleton } from './States';
+import Text from './Text';
+import Touchable from './Touchable';
+
+function summaryOf({ type, category, year, condition }, t) {
+  const state = condition
+    ? t(`gear.condition.${condition}`)
+    : t('common.anyCondition');
+  const lead = type === 'wanted' ? t(`gear.category.${category}`) : year;
+  return lead ? `${lead} · ${state}` : state;
+}
+
+function ListingCard({ listing, note, onPress, style }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenListing();
+  const { type, status, distanceKm, owner } = listing;
+  const isBusiness = owner && owner.kind !== 'rider';
+
+  return (
+    <Touchable
+      testID="listing-card"
+      onPress={() => (onPress ?? open)(listing)}
+      style={[styles.card, style]}
+    >
+      <ListingThumb listing={listing} style={styles.picture} />
+      <View style={styles.texts}>
+        <Price listing={listing} />
+        <Text variant="label" numberOfLines={2}>
+          {listing.title}
+        </Text>
+        <Text variant="small" numberOfLines={2}>
+          {summaryOf(listing, t)}
+          {isBusiness && ' · '}
+          {isBusiness && (
+            <Text variant="small" weight="600" color="accent">
+              {t(`gear.kind.${owner.kind}`)}
+            </Text>
+          )}
+        </Text>
+        {Boolean(note) && (
+          <Text variant="small" weight="600" color="success">
+            {note}
+          </Text>
+        )}
+      </View>
+      <View style={styles.tags}>
+        {status === 'active' ? (
+          <Badge tone={type} label={t(`gear.type.${type}`)} />
+        ) : (
+          <Badge label={t(`common.status.${status}`)} />
+        )}
+        {Number.isFinite(distanceKm) && (
+          <Badge
+            round
+            tone="scrim"
+            icon="location"
+            label={format.distance(distanceKm)}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(ListingCard);
+
+export function ListingCardSkeleton({ style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, style]}>
+      <View style={[styles.picture, styles.blank]} />
+      <View style={[styles.texts, styles.blankTexts]}>
+        <Skeleton width="40%" />
+        <Skeleton width="85%" height={12} />
+        <Skeleton width="55%" height={10} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(({ colors, radius, shadow, space }) => ({
+  card: {
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+    ...shadow.card,
+  },
+  picture: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  tags: {
+    position: 'absolute',
+    top: 7,
+    left: 7,
+    right: 7,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  texts: {
+    gap: 1,
+    paddingHorizontal: 10,
+    paddingTop: space.sm,
+    paddingBottom: 10,
+  },
+  blank: { aspectRatio: 4 / 3, backgroundColor: colors.well },
+  blankTexts: { gap: space.sm },
+}));

@@ -1,0 +1,12 @@
+import { themedStyles } from '../../context/theme';
+
+export const GAP = 10;
+
+export default themedStyles(({ space }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: GAP,
+    paddingHorizontal: space.md,
+    paddingBottom: GAP,
+  },
+}));

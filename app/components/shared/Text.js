@@ -1,0 +1,28 @@
+import { Text as NativeText } from 'react-native';
+import { useTheme } from '../../context/theme';
+
+export default function Text({
+  variant = 'body',
+  color,
+  weight,
+  center,
+  style,
+  ...props
+}) {
+  const { type, colors } = useTheme();
+  const quiet = variant === 'caption' || variant === 'small';
+  return (
+    <NativeText
+      style={[
+        type[variant],
+        { color: colors[color ?? (quiet ? 'muted' : 'text')] },
+        weight && { fontWeight: weight },
+        center && CENTERED,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const CENTERED = { textAlign: 'center' };

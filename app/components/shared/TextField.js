@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useTheme } from '../../context/theme';
+import Field from './Field';
+import useStyles from './Field.styles';
+
+export default function TextField({
+  label,
+  hint,
+  error,
+  left,
+  right,
+  style,
+  boxStyle,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          styles.box,
+          boxStyle,
+          Boolean(error) && styles.invalid,
+          focused && styles.focused,
+        ]}
+      >
+        {left}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          style={[styles.input, props.multiline && styles.multiline]}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {right}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { api } from '../service/api';
+
+// An item that moved between two requests can be on both pages.
+const itemsOf = pages => {
+  const items = pages.flatMap(page => page.items);
+  return [...new Map(items.map(item => [item.id ?? item, item])).values()];
+};
+
+/** Pages through a `{items, nextCursor}` call. Further options are react-query's. */
+export function usePagedList({ queryKey, path, params, persist, ...options }) {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      api.get(path, { ...params, cursor: pageParam }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    meta: { persist },
+    ...options,
+  });
+  const [isRefreshing, setRefreshing] = useState(false);
+  const pages = query.data?.pages;
+  const items = useMemo(() => itemsOf(pages ?? []), [pages]);
+
+  return {
+    items,
+    firstPage: pages?.[0],
+    error: query.error,
+    isLoading: query.isLoading,
+    isLoadingMore: query.isFetchingNextPage,
+    failedLoadingMore: query.isFetchNextPageError,
+    hasMore: query.hasNextPage,
+    isRefreshing,
+    async refresh() {
+      setRefreshing(true);
+      await query.refetch();
+      setRefreshing(false);
+    },
+    loadMore() {
+      if (query.hasNextPage && !query.isFetchingNextPage) {
+        query.fetchNextPage({ cancelRefetch: false });
+      }
+    },
+  };
+}

@@ -1,0 +1,3 @@
+const track = () => {};
+
+export const useTrack = () => track;

@@ -1,0 +1,65 @@
+import { KM_PER_MILE } from '../../rules/geo';
+import { convert } from '../../rules/money/convert';
+import { formatPrice } from '../../rules/money/formatPrice';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+const AGES = [
+  ['years', 365 * DAY],
+  ['months', 30 * DAY],
+  ['weeks', 7 * DAY],
+  ['days', DAY],
+  ['hours', 60 * MINUTE],
+  ['minutes', MINUTE],
+];
+
+// A converted price is an estimate, so it shows no more than three digits.
+const roughly = minor => Math.round(Number(minor.toPrecision(3)));
+
+export function createFormat({ t, locale, units, currency, rates }) {
+  const number = value => value.toLocaleString(locale);
+  const inUnits = km => (units === 'mi' ? km / KM_PER_MILE : km);
+  const length = km => `${number(Math.round(inUnits(km)))} ${units}`;
+  const dateWith = options => time =>
+    new Date(time).toLocaleString(locale, options);
+
+  return {
+    locale,
+    units,
+    currency,
+    rates,
+    number,
+    price: (minor, code) => formatPrice(minor, code, locale),
+    approximatePrice(minor, code) {
+      const converted =
+        code === currency ? null : convert(minor, code, currency, rates);
+      return converted
+        ? `≈ ${formatPrice(roughly(converted), currency, locale)}`
+        : null;
+    },
+    distance: km => (inUnits(km) < 1 ? `<1 ${units}` : length(km)),
+    radius: length,
+    rating: average =>
+      average.toLocaleString(locale, {
+        minimumFractionDigits: 1,
+        maximumFractionDigits: 1,
+      }),
+    timeAgo(time) {
+      const age = Date.now() - new Date(time).getTime();
+      const [unit, span] = AGES.find(([, shortest]) => age >= shortest) ?? [];
+      return unit
+        ? t(`common.ago.${unit}`, { count: Math.floor(age / span) })
+        : t('common.ago.now');
+    },
+    date: dateWith({ day: 'numeric', month: 'short', year: 'numeric' }),
+    day: dateWith({ weekday: 'short', day: 'numeric', month: 'short' }),
+    time: dateWith({ hour: 'numeric', minute: '2-digit' }),
+    dayAndTime: dateWith({
+      weekday: 'short',
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+    monthAndYear: dateWith({ month: 'long', year: 'numeric' }),
+    year: time => String(new Date(time).getFullYear()),
+  };
+}

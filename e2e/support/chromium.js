@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** CHROMIUM_PATH, a Chromium on the PATH, or Playwright's own; undefined if there is none. */
+export function findChromium() {
+  const onPath = process.env.PATH.split(delimiter).flatMap(folder =>
+    NAMES.map(name => join(folder, name)),
+  );
+  return (
+    process.env.CHROMIUM_PATH ??
+    [...onPath, chromium.executablePath()].find(existsSync)
+  );
+}
+
+export const launchChromium = () =>
+  chromium.launch({ executablePath: findChromium() });
