@@ -79,6 +79,7 @@ button.map-marker:active,
   right: 12px;
   transform: translateY(-50%);
   display: grid;
+  border: 1px solid rgb(148 163 184 / 40%);
   border-radius: 12px;
   box-shadow: 0 2px 8px rgb(15 23 42 / 25%);
   background: var(--paper);

@@ -1,4 +1,5 @@
 // Replaces each native library, so that the app's own code all runs.
+/* global jest, afterAll */
 import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import '../../config/absoluteFillObject';
 import { networkGlobals } from './network';

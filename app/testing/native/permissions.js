@@ -1,4 +1,5 @@
 // react-native-permissions
+/* global jest */
 import { Platform } from 'react-native';
 import { state } from './state';
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0069D9</color>
+</resources>
