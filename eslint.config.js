@@ -73,15 +73,16 @@ export default [
     },
   },
   {
-    files: [
-      'server/**/*{routes,Routes}.js',
-      '**/*.test.js',
-      'app/testing/**',
-    ],
+    files: ['server/**/*{routes,Routes}.js', '**/*.test.js', 'app/testing/**'],
     rules: directions(SIDES),
   },
   {
-    files: ['{server,scripts,e2e,bench}/**', '**/*.test.js', '*.js', '**/*.mjs'],
+    files: [
+      '{server,scripts,e2e,bench}/**',
+      '**/*.test.js',
+      '*.js',
+      '**/*.mjs',
+    ],
     languageOptions: { globals: globals.node },
   },
   {

@@ -70,6 +70,8 @@ export function snapToGrid({ lat, lng }) {
     return toMicrodegree((cell + 0.5) * step - span / 2);
   };
   const rowLat = middle(lat, 180, Math.round(circumference / 2 / GRID_KM));
-  const columns = Math.ceil((circumference * Math.cos(rowLat * RADIANS)) / GRID_KM);
+  const columns = Math.ceil(
+    (circumference * Math.cos(rowLat * RADIANS)) / GRID_KM,
+  );
   return { lat: rowLat, lng: middle(wrapLongitude(lng), 360, columns) };
 }

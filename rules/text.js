@@ -12,7 +12,10 @@ const PLAIN_LETTERS = {
   ħ: 'h',
   ς: 'σ',
 };
-const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const SPECIAL_LETTERS = new RegExp(
+  `[${Object.keys(PLAIN_LETTERS).join('')}]`,
+  'g',
+);
 
 /** Drops case and accents, so that "Klitmøller" and "KLITMOLLER" compare equal. */
 export function foldText(text) {

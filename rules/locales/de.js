@@ -16,4 +16,22 @@ import settings from './de/settings.js';
 import report from './de/report.js';
 import mail from './de/mail.js';
 
-export default { common, nav, auth, gear, problem, refusal, place, feed, listing, browse, post, people, chat, matches, settings, report, mail };
+export default {
+  common,
+  nav,
+  auth,
+  gear,
+  problem,
+  refusal,
+  place,
+  feed,
+  listing,
+  browse,
+  post,
+  people,
+  chat,
+  matches,
+  settings,
+  report,
+  mail,
+};

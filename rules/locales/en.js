@@ -16,4 +16,22 @@ import settings from './en/settings.js';
 import report from './en/report.js';
 import mail from './en/mail.js';
 
-export default { common, nav, auth, gear, problem, refusal, place, feed, listing, browse, post, people, chat, matches, settings, report, mail };
+export default {
+  common,
+  nav,
+  auth,
+  gear,
+  problem,
+  refusal,
+  place,
+  feed,
+  listing,
+  browse,
+  post,
+  people,
+  chat,
+  matches,
+  settings,
+  report,
+  mail,
+};

@@ -1,0 +1,10 @@
+import { HOUR } from '../../rules/limits.js';
+import { dropLapsedCounts } from '../db/rateLimit.js';
+import { endIdleSessions } from './sessions.js';
+import { discardExpiredCodes } from './signInCodes.js';
+
+export default {
+  dropLapsedCounts: { every: HOUR, run: dropLapsedCounts },
+  discardExpiredCodes: { every: HOUR, run: discardExpiredCodes },
+  endIdleSessions: { every: HOUR, run: endIdleSessions },
+};

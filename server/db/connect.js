@@ -1,0 +1,73 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import {
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import pg from 'pg';
+
+export const sqliteFileIn = dataDir => join(dataDir, 'kitegear.sqlite');
+
+// SQLite can roll back a half-done migration, though Kysely assumes it cannot.
+class AtomicSqliteDialect extends SqliteDialect {
+  createAdapter() {
+    return Object.defineProperty(
+      new SqliteAdapter(),
+      'supportsTransactionalDdl',
+      { value: true },
+    );
+  }
+}
+
+function sqliteDialect(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Database(sqliteFileIn(dataDir));
+  database.pragma('journal_mode = WAL');
+  // In WAL mode, only FULL syncs every commit.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  const statements = new LRUCache({
+    max: 500,
+    memoMethod: text => database.prepare(text),
+  });
+  return new AtomicSqliteDialect({
+    database: {
+      prepare: text => statements.memo(text),
+      close: () => database.close(),
+    },
+  });
+}
+
+function postgresDialect(connectionString, log) {
+  // Ids, times and counts all fit a JavaScript number.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 5000,
+  });
+  // A connection that breaks while in use also fails its query, which reports it.
+  pool.on('connect', client => client.on('error', () => {}));
+  pool.on('error', error =>
+    log.warn({ err: error }, 'an idle database connection broke'),
+  );
+  return new PostgresDialect({ pool });
+}
+
+export function connect({ databaseUrl, dataDir }, log) {
+  return new Kysely({
+    dialect: databaseUrl
+      ? postgresDialect(databaseUrl, log)
+      : sqliteDialect(dataDir),
+  });
+}
+
+export const isPostgres = db =>
+  db.getExecutor().adapter instanceof PostgresAdapter;

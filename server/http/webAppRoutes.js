@@ -1,0 +1,45 @@
+import { join } from 'node:path';
+import serveStatic from '@fastify/static';
+
+// react-native-web writes its styles at run time, and picked photos are blobs.
+const APP_POLICY = {
+  defaultSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  fontSrc: ["'self'", 'data:'],
+  connectSrc: ["'self'", 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+const PAGE = {
+  config: { access: 'open', rateLimit: false },
+  schema: { hide: true },
+  helmet: {
+    contentSecurityPolicy: { useDefaults: false, directives: APP_POLICY },
+  },
+};
+
+export default async function webAppRoutes(app, { ctx }) {
+  const { webDir } = ctx.config;
+  await app.register(serveStatic, { serve: false });
+
+  for (const path of ['/', '/app']) {
+    app.get(path, PAGE, (request, reply) => reply.redirect('/app/'));
+  }
+
+  // The names of assets change with their content.
+  app.get('/app/assets/:file', PAGE, ({ params }, reply) =>
+    reply.sendFile(params.file, join(webDir, 'assets'), {
+      maxAge: '1y',
+      immutable: true,
+    }),
+  );
+
+  // Every other path is a screen, which the app finds by itself.
+  app.get('/app/*', PAGE, (request, reply) =>
+    reply.sendFile('index.html', webDir, { maxAge: 0 }),
+  );
+}

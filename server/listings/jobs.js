@@ -1,0 +1,4 @@
+import { MINUTE } from '../../rules/limits.js';
+import { expireListings } from './expiry.js';
+
+export default { expireListings: { every: MINUTE, run: expireListings } };
