@@ -6,7 +6,7 @@ import { findMeasures } from './measures.js';
 
 // How far an offer may be from the size that was asked for, as a share of it.
 const NEAR_SHARE = {
-  'm²': 0.12,
+  'm²': 0.17,
   cm: 0.03,
   'cm²': 0.15,
   litres: 0.12,
@@ -48,7 +48,7 @@ export function readSize(category, text) {
 
 /**
  * Whether an offer would suit someone who asked for a size, or for a range such as "9-10".
- * Where either size is missing, or they share no measure, nothing speaks against it.
+ * A missing size speaks against nothing, but a mast is never near a front wing's area.
  */
 export function isNearSize(category, wantedText, offeredText) {
   const wanted = readSize(category, wantedText);
@@ -58,14 +58,18 @@ export function isNearSize(category, wantedText, offeredText) {
     return baseLetter(wanted.letter) === baseLetter(offered.letter);
 
   const gear = CATALOGUE[category];
-  return findMeasures(gear, plainSizeText(wantedText)).every(
-    ({ measure, value, upTo = value }) => {
-      const share = NEAR_SHARE[measure === 'main' ? gear.unit : measure];
-      const offer = offered[measure];
-      if (!share || !offer) return true;
-      return offer >= value * (1 - share) && offer <= upTo * (1 + share);
-    },
+  if (!gear.unit) return true;
+  const shared = findMeasures(gear, plainSizeText(wantedText)).filter(
+    ({ measure }) => offered[measure],
   );
+  const isNear = ({ measure, value, upTo = value }) => {
+    const share = NEAR_SHARE[measure === 'main' ? gear.unit : measure];
+    return (
+      offered[measure] >= value * (1 - share) &&
+      offered[measure] <= upTo * (1 + share)
+    );
+  };
+  return shared.length > 0 && shared.every(isNear);
 }
 
 function bandOf(gear, size) {

@@ -16,7 +16,7 @@ const PRICE =
 const LINE_LENGTH = /\b\d\d ?m (?:lines?|leinen|lineas|lignes)\b|\b2\d ?m\b/g;
 // What follows one of these is an extra, or the gear that the item is meant for.
 const EXTRAS =
-  /\b(?:inkl|incl|inklusive|including|with|without|no|mit|ohne|con|sin|avec|sans|for|fur|para(?! wing)|pour)\b|\bw\/| \+|&/;
+  /\b(?:inkl|incl|inklusive|including|with|without|no (?:bar|fins)|mit|ohne|con|sin|avec|sans|for|fur|para(?! wing)|pour)\b|\bw\/| \+|&/;
 const YEAR =
   /(^|[^\w.,]|\D[.,]|\bmy|\bbj)((?:19|20)\d\d)(?:[/-](?:20)?\d\d(?![\w.,]))?(?!\w| ?(?:cm|qcm|sq))/g;
 const SHORT_YEAR = /(^| )(?:'|my ?|bj\.? ?)([0-3]\d)\b/g;
