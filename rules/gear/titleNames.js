@@ -8,7 +8,7 @@ import { CATALOGUE, CATEGORIES } from './catalogue.js';
 
 // A number keeps its decimals and unit, so that "XR 7 m" and "XR 7.5" are not the model XR7.
 const TOKEN =
-  /\d{1,2}(?:[.,]\d{1,2})? ?(?:m2?|qm|cm2?|l)(?![a-z0-9])|\d{1,4}(?:[.,'/]\d{1,2}){1,2}|[\p{L}\p{N}]+/gu;
+  /(?:\d\d|[3-9])(?:[.,]\d{1,2})? ?(?:m2?|qm|cm2?|l)(?![a-z0-9])|\d{1,4}(?:[.,'/]\d{1,2}){1,2}|[\p{L}\p{N}]+/gu;
 const MOST_TOKENS_IN_NAME = 4;
 const MOST_PHRASES = 8;
 
