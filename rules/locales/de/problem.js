@@ -36,4 +36,10 @@ export default {
   photoFormat: 'Diese Datei ist {{format}}. Fotos müssen JPEG oder PNG sein.',
   photoNotImage: 'Diese Datei ist kein Bild. Fotos müssen JPEG oder PNG sein.',
   photoDamaged: 'Dieses Foto ist beschädigt oder unvollständig.',
+  search: {
+    reversed: 'Die untere Grenze darf nicht über der oberen liegen.',
+    southAboveNorth: 'Süden darf nicht über Norden liegen.',
+    radius: 'Der Umkreis muss über null liegen.',
+    centreNeeded: 'Wähle einen Ort, um nach Entfernung zu sortieren.',
+  },
 };

@@ -33,4 +33,10 @@ export default {
   photoFormat: 'This file is {{format}}. Photos must be JPEG or PNG.',
   photoNotImage: 'This file is not a picture. Photos must be JPEG or PNG.',
   photoDamaged: 'This photo is damaged or cut short.',
+  search: {
+    reversed: 'The lower limit must not be above the upper one.',
+    southAboveNorth: 'South must not be above north.',
+    radius: 'The radius must be above zero.',
+    centreNeeded: 'Choose a place to sort by distance.',
+  },
 };
