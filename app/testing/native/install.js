@@ -1,7 +1,8 @@
 // Replaces each native library, so that the app's own code all runs.
 /* global jest, afterAll */
 import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
-import '../../config/absoluteFillObject';
+import './hermes';
+import '../../config/polyfills';
 import { networkGlobals } from './network';
 import { phone } from './phone';
 
