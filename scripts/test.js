@@ -1,0 +1,97 @@
+// Runs every check, or those whose names are given: `npm test -- server browser`.
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { findChromium } from '../e2e/support/chromium.js';
+import { findPostgres, startPostgres } from './postgres.js';
+import { ROOT, succeeds } from './programs.js';
+
+const CONCURRENCY = Math.max(1, Math.floor(availableParallelism() / 2));
+
+function nodeTests(folder, { env, recursive = true } = {}) {
+  const files = readdirSync(join(ROOT, folder), { recursive })
+    .filter(file => file.endsWith('.test.js'))
+    .map(file => join(folder, file));
+  return succeeds(
+    `node --test --test-reporter=spec --test-concurrency=${CONCURRENCY} ${files.join(' ')}`,
+    env,
+  );
+}
+
+async function serverOnPostgres() {
+  const postgres = await startPostgres({
+    settings: { fsync: 'off', max_connections: 300 },
+  });
+  try {
+    return nodeTests('server', { env: { TEST_DATABASE_URL: postgres.url } });
+  } finally {
+    await postgres.stop();
+  }
+}
+
+const browser = () =>
+  (findChromium() || succeeds('npx playwright-core install chromium')) &&
+  nodeTests('e2e', { recursive: false });
+
+const needsPostgres = () => !findPostgres() && 'PostgreSQL';
+
+const CHECKS = [
+  {
+    name: 'lint',
+    run: () =>
+      succeeds('npx eslint --max-warnings 0 . && npx prettier --check .'),
+  },
+  { name: 'rules', run: () => nodeTests('rules') },
+  { name: 'server', run: () => nodeTests('server') },
+  { name: 'postgres', run: serverOnPostgres, missing: needsPostgres },
+  {
+    name: 'phone',
+    run: () =>
+      succeeds(
+        `npx jest --config app/jest.config.js --maxWorkers=${CONCURRENCY}`,
+      ),
+  },
+  { name: 'bundles', run: () => nodeTests('e2e/native') },
+  { name: 'browser', run: browser },
+];
+
+const wanted = process.argv.slice(2);
+const unknown = wanted.find(name => !CHECKS.some(check => check.name === name));
+if (unknown) {
+  console.error(
+    `"${unknown}" is none of: ${CHECKS.map(check => check.name).join(', ')}`,
+  );
+  process.exit(2);
+}
+
+const results = [];
+for (const { name, run, missing } of CHECKS.filter(
+  check => wanted.length === 0 || wanted.includes(check.name),
+)) {
+  console.log(`\n=== ${name} ===`);
+  const program = missing?.();
+  if (program) {
+    // CI installs everything, so there a skip is a failure.
+    results.push({
+      name,
+      outcome: process.env.CI ? 'failed' : 'skipped',
+      note: ` (${program} is not installed)`,
+    });
+  } else {
+    results.push({
+      name,
+      outcome: (await run()) ? 'passed' : 'failed',
+      note: '',
+    });
+  }
+}
+
+const count = outcome =>
+  results.filter(result => result.outcome === outcome).length;
+console.log(
+  `\n${results.map(({ name, outcome, note }) => `${name}: ${outcome}${note}`).join('\n')}`,
+);
+console.log(
+  `checks: ${count('passed')} passed, ${count('failed')} failed, ${count('skipped')} skipped`,
+);
+process.exitCode = count('failed') > 0 ? 1 : 0;
