@@ -1,5 +1,6 @@
 import { KM_PER_MILE } from '../../rules/geo';
 import { convert } from '../../rules/money/convert';
+import { minorDigits } from '../../rules/money/currencies';
 import { formatPrice } from '../../rules/money/formatPrice';
 
 const MINUTE = 60_000;
@@ -13,8 +14,11 @@ const AGES = [
   ['minutes', MINUTE],
 ];
 
-// A converted price is an estimate, so it shows no more than three digits.
-const roughly = minor => Math.round(Number(minor.toPrecision(3)));
+// A converted price is an estimate: three digits at most, and no cents.
+function roughly(minor, currency) {
+  const unit = 10 ** minorDigits(currency);
+  return Math.round(Number(minor.toPrecision(3)) / unit) * unit;
+}
 
 export function createFormat({ t, locale, units, currency, rates }) {
   const number = value => value.toLocaleString(locale);
@@ -31,11 +35,10 @@ export function createFormat({ t, locale, units, currency, rates }) {
     number,
     price: (minor, code) => formatPrice(minor, code, locale),
     approximatePrice(minor, code) {
-      const converted =
-        code === currency ? null : convert(minor, code, currency, rates);
-      return converted
-        ? `≈ ${formatPrice(roughly(converted), currency, locale)}`
-        : null;
+      const estimate =
+        code !== currency &&
+        roughly(convert(minor, code, currency, rates), currency);
+      return estimate ? `≈ ${formatPrice(estimate, currency, locale)}` : null;
     },
     distance: km => (inUnits(km) < 1 ? `<1 ${units}` : length(km)),
     radius: length,

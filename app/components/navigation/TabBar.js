@@ -41,14 +41,11 @@ function Tab({ route, selected, count = 0, navigation }) {
       onPress={press}
       style={styles.tab}
     >
-      <View>
-        <Icon
-          name={selected ? icon : `${icon}-outline`}
-          size={23}
-          color={color}
-        />
-        <Badge count={count} style={styles.badge} />
-      </View>
+      <Icon
+        name={selected ? icon : `${icon}-outline`}
+        size={23}
+        color={color}
+      />
       <Text
         variant="small"
         color={color}
@@ -59,6 +56,7 @@ function Tab({ route, selected, count = 0, navigation }) {
       >
         {t(label)}
       </Text>
+      <Badge count={count} style={styles.badge} />
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => ({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   label: { fontSize: 11, letterSpacing: -0.2 },
-  badge: { position: 'absolute', top: -5, left: 14 },
+  badge: { position: 'absolute', top: 4, left: '53%' },
   gap: { width: size.postButton - space.xs },
   post: {
     position: 'absolute',

@@ -6,7 +6,7 @@ export default themedStyles(({ radius, space }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 7,
     paddingVertical: space.xxs,
     borderRadius: radius.sm,
   },

@@ -9,13 +9,13 @@ export default themedStyles(({ colors, radius, shadow, space }) => ({
   picture: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   tags: {
     position: 'absolute',
-    top: 7,
-    left: 7,
-    right: 7,
+    top: 6,
+    left: 6,
+    right: 6,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: space.xs,
+    gap: space.xxs,
   },
   texts: {
     gap: 1,

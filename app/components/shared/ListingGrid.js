@@ -8,13 +8,29 @@ import PagedList from './PagedList';
 
 const SKELETON_ROWS = 3;
 
+const upTo = count => [...Array(count).keys()];
 const columnsAt = width => (width >= 1000 && 5) || (width >= 700 && 4) || 2;
+
+function GridSkeleton({ columns, cell }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')}>
+      {upTo(SKELETON_ROWS).map(row => (
+        <View key={row} style={styles.row}>
+          {upTo(columns).map(column => (
+            <ListingCardSkeleton key={column} style={cell} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** Listing cards across the window's full width. Further props are PagedList's. */
 export default function ListingGrid({ noteOf, onPressListing, ...props }) {
   const styles = useStyles();
   const { space } = useTheme();
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const columns = columnsAt(width);
   const cell = useMemo(
@@ -44,17 +60,7 @@ export default function ListingGrid({ noteOf, onPressListing, ...props }) {
       columnWrapperStyle={styles.row}
       renderItem={renderCard}
       initialNumToRender={5}
-      loading={
-        <View role="progressbar" aria-label={t('common.loading')}>
-          {Array.from({ length: SKELETON_ROWS }, (_, row) => (
-            <View key={row} style={styles.row}>
-              {Array.from({ length: columns }, (__, column) => (
-                <ListingCardSkeleton key={column} style={cell} />
-              ))}
-            </View>
-          ))}
-        </View>
-      }
+      loading={<GridSkeleton columns={columns} cell={cell} />}
       {...props}
     />
   );

@@ -14,7 +14,7 @@ export default function SearchField({ label, onPress, ...props }) {
   if (onPress) {
     return (
       <Touchable
-        aria-label={label}
+        aria-label={`${label}: ${props.placeholder}`}
         onPress={onPress}
         style={[styles.box, styles.searchBox, props.style]}
       >

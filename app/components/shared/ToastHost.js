@@ -10,8 +10,7 @@ const COLORS = [THEMES.light, THEMES.dark].map(({ colors }) => ({
   overlay: colors.backdrop,
   success: colors.success,
   danger: colors.danger,
-  warning: colors.warning,
-  info: colors.accent,
+  warning: colors.accent,
 }));
 
 export default function ToastHost({ children }) {

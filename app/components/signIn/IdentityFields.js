@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../rules/limits';
@@ -15,13 +15,16 @@ export default function IdentityFields({ control }) {
     control,
     name: 'homeSpot',
   });
+  const riderSpot = useRef(null);
   const business = isBusiness(kind.value);
   const words = business ? 'auth.business' : 'auth.rider';
 
   function changeKind(next) {
     // A base is an exact address, which a rider's home spot must never be.
-    if (business && !isBusiness(next)) {
-      spot.onChange(null);
+    if (!business) {
+      riderSpot.current = spot.value;
+    } else if (!isBusiness(next)) {
+      spot.onChange(riderSpot.current);
     }
     kind.onChange(next);
   }
