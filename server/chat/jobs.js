@@ -1,1 +1,3 @@
-export default {};
+import { mailUnread } from './unreadMail.js';
+
+export default { mailUnread: { run: mailUnread } };

@@ -1,1 +1,89 @@
-export default {};
+export default {
+  title: 'Messages',
+  message: 'Message',
+  general: 'General question',
+  deletedUser: 'Deleted user',
+  photo: 'Photo',
+  signIn: {
+    title: 'Talk to riders, schools and shops',
+    text: 'Sign in to ask about gear and to answer people who ask about yours.',
+  },
+  inbox: {
+    emptyTitle: 'No messages yet',
+    emptyText: 'Found gear you like? Tap Message on its listing.',
+    findGear: 'Find gear',
+    nothingYet: 'No messages yet',
+    own: 'You: {{text}}',
+    unread_one: '{{count}} unread message',
+    unread_other: '{{count}} unread messages',
+  },
+  subject: {
+    title: 'What is it about?',
+    generalHint: 'Not about a listing',
+    more: 'Show more',
+  },
+  thread: {
+    more: 'More',
+    openListing: 'Open listing: {{title}}',
+    profile: 'View profile',
+    reportLatest: 'Report the last message',
+    report: 'Report message',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    startTitle: 'Say hello to {{name}}',
+    startText: 'Check gear in person before you pay, where you can.',
+    earlier: 'Load earlier messages',
+    offline: 'Messages are sent when you are back online.',
+    photoRemoved: 'This photo was removed.',
+    openPhoto: 'Open photo',
+  },
+  opener: {
+    sell: 'Still available?',
+    wanted: 'Still looking? I may have what you need.',
+  },
+  compose: {
+    label: 'Write a message',
+    send: 'Send',
+    addPhoto: 'Send a photo',
+    camera: 'Take a photo',
+    library: 'Choose from library',
+    previewTitle: 'Send this photo?',
+    notSaved: 'The message could not be saved on this device. Try again.',
+  },
+  photoProblem: {
+    denied:
+      'To send a photo, allow Kite Gear to use the camera and your photos.',
+    unavailable: 'This device has no camera that can be used.',
+    unreadable: 'This photo cannot be read. Choose another.',
+    too_large: 'This photo is too large. Choose another.',
+    openSettings: 'Open settings',
+  },
+  delivery: {
+    sending: 'Sending',
+    sent: 'Sent',
+    failed: 'Not sent. {{reason}}',
+    discard: 'Discard',
+  },
+  banner: {
+    open: 'New message from {{name}}: {{text}}',
+  },
+  refusal: {
+    yourself: 'You cannot message yourself.',
+    gone: 'This person can no longer be reached on Kite Gear.',
+    manyMessages: 'You are sending very fast. Wait a moment.',
+    manyConversations:
+      'You have started many conversations in the last hour. Try again later.',
+  },
+  problem: {
+    subject: 'Send either listingId or userId.',
+    empty: 'Write a message or add a photo.',
+    frame: 'A frame must be JSON with the event “message:send” or “ping”.',
+  },
+  mail: {
+    subject_one: 'New message from {{name}}',
+    subject_other: '{{count}} new messages from {{name}}',
+    about: '{{name}} wrote to you about “{{title}}”.',
+    general: '{{name}} wrote to you on Kite Gear.',
+    answer: 'Read and answer: {{url}}',
+  },
+};

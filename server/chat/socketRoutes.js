@@ -1,0 +1,35 @@
+import websocket from '@fastify/websocket';
+import { languageOf, translatorFor } from '../translate.js';
+import { answerFrames } from './frames.js';
+import { openSwitchboard } from './switchboard.js';
+
+const MAX_FRAME_BYTES = 64 * 1024;
+const HANDSHAKE_TIMEOUT = 10_000;
+
+export default async function socketRoutes(app, { ctx }) {
+  const switchboard = openSwitchboard(ctx);
+
+  // Node stops timing a connection that asks for an upgrade, whatever its path.
+  // An accepted socket clears this timeout.
+  app.server.prependListener('upgrade', (request, connection) =>
+    connection.setTimeout(HANDSHAKE_TIMEOUT, () => connection.destroy()),
+  );
+
+  await app.register(websocket, {
+    options: {
+      maxPayload: MAX_FRAME_BYTES,
+      // The other subprotocol is the token, which must not be echoed.
+      handleProtocols: offered => offered.has('bearer') && 'bearer',
+    },
+    // The socket closes itself, with a code that names the broken frame's fault.
+    errorHandler: (error, socket, request) =>
+      request.log.info({ code: error.code }, 'a socket broke'),
+    preClose: switchboard.close,
+  });
+
+  app.get('/ws', { websocket: true }, (socket, request) => {
+    const { userId, sessionId } = request;
+    const t = translatorFor(languageOf(request));
+    switchboard.add(socket, { userId, sessionId }, answerFrames(ctx, t));
+  });
+}
