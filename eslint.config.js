@@ -63,6 +63,17 @@ export default [
       files: (config.files ?? ['**/*.js']).map(glob => ['app/**', glob]),
     })),
   {
+    files: ['app/**/*.js'],
+    languageOptions: {
+      parserOptions: {
+        babelOptions: {
+          cwd: `${import.meta.dirname}/app`,
+          configFile: `${import.meta.dirname}/app/babel.config.js`,
+        },
+      },
+    },
+  },
+  {
     plugins: { 'import-x': importX },
     settings: { 'import-x/resolver-next': [createNodeResolver()] },
     rules: {
