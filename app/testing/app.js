@@ -1,3 +1,4 @@
+/* global jest */
 import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 

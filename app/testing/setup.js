@@ -1,3 +1,4 @@
+/* global afterEach */
 import { cleanup, configure } from '@testing-library/react-native';
 import { phone } from './native/phone';
 

@@ -19,7 +19,7 @@ export default themedStyles(({ colors, size, space }) => ({
   },
   middle: {
     flex: 1,
-    minWidth: 96,
+    minWidth: 104,
     paddingLeft: space.xxs,
     paddingRight: space.sm,
   },

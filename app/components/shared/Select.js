@@ -12,6 +12,8 @@ import useStyles from './Select.styles';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const UNREAD = { 'aria-hidden': true };
+
 const matches = (typed, label) => foldText(label).includes(foldText(typed));
 
 /**
@@ -42,7 +44,7 @@ export default function Select({
   return (
     <Field label={!hideLabel && label} hint={hint} error={error} style={style}>
       <View>
-        <View aria-hidden style={styles.anchor}>
+        <View style={styles.anchor}>
           <Dropdown
             ref={dropdown}
             data={options}
@@ -52,6 +54,9 @@ export default function Select({
             onChange={option => onChange(option.value)}
             mode={search ? 'modal' : 'default'}
             autoScroll={false}
+            selectedTextProps={UNREAD}
+            selectedTextStyle={styles.unseen}
+            placeholderStyle={styles.unseen}
             search={search}
             searchQuery={matches}
             renderInputSearch={onSearch => (

@@ -1,14 +1,8 @@
 import { themedStyles } from '../../context/theme';
 
 export default themedStyles(({ colors, radius, shadow, size, space }) => ({
-  anchor: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0,
-    pointerEvents: 'none',
-  },
+  anchor: { position: 'absolute', top: 0, left: 0, right: 0 },
+  unseen: { display: 'none' },
   trigger: { height: size.control },
   list: {
     overflow: 'hidden',
