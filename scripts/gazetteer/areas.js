@@ -23,6 +23,7 @@ function countryNames(code) {
     ...[...RIDERS_LANGUAGES, ownLanguage].map(language =>
       countryName(code, language),
     ),
+    ...countryName(code, 'en').split(' & '),
     ...otherNames(code),
     code,
   ];

@@ -4,8 +4,9 @@ import { keysOfWords } from '../../server/places/keys.js';
 // Scores are explained in docs/places.md.
 const SPOT_NAME = { whole: 135, part: 58 };
 const SPOT_ALIAS = { whole: 128, part: 52 };
-const SPOT_ENDING = { whole: 88, part: 44 };
+const SPOT_PART = { whole: 88, part: 44 };
 const CAPITAL_POINTS = 5;
+const NEAR_SPOT_POINTS = 5;
 
 const MIN_POPULATION_FOR_ENDINGS = 20_000;
 const MIN_POPULATION_FOR_SLIPS = 1000;
@@ -14,11 +15,16 @@ const SHORTEST_ENDING = 4;
 
 const AIRPORT_CODE = /^[A-Z]{3}$/;
 const ARTICLE = /^(el|la|le|les|los|las|l|al|de|den|the|bad|ostseebad)$/;
+// "Egmond aan Zee" and "Berck-sur-Mer" go by their first part.
+const ADDITION =
+  /[ -](aan|am|an der|auf|im|in|sur|les|en|on|upon|by|de la|del|di|do|da)[ -].*|[ -](Bad|Plage|Beach|Strand)$/;
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 
-function townScores({ population, isCapital }) {
+function townScores({ population, isCapital, isNearSpot }) {
   const size = Math.round(
-    10 * Math.log10(population + 100) + (isCapital ? CAPITAL_POINTS : 0),
+    10 * Math.log10(population + 100) +
+      (isCapital ? CAPITAL_POINTS : 0) +
+      (isNearSpot ? NEAR_SPOT_POINTS : 0),
   );
   return {
     name: { whole: size + 55, part: size },
@@ -54,6 +60,9 @@ function* townNames(town) {
     scores.hint,
     false,
   ];
+  if (ADDITION.test(name)) {
+    yield [keysOfName(name.replace(ADDITION, '')), scores.alias, false];
+  }
   for (const alias of town.aliases) {
     yield AIRPORT_CODE.test(alias)
       ? [keysOfName(alias), scores.hint, false]
@@ -68,7 +77,8 @@ function* townNames(town) {
 function* spotNames(spot) {
   yield [keysOfName(spot.name), SPOT_NAME, true];
   yield [spot.aliases.flatMap(keysOfName), SPOT_ALIAS, true];
-  yield [endings(spot.name, true), SPOT_ENDING, true];
+  yield [keysOfName(spot.name.replace(ADDITION, '')), SPOT_PART, true];
+  yield [endings(spot.name, true), SPOT_PART, true];
   for (const town of spot.twins) yield* townNames(town);
 }
 

@@ -4,15 +4,16 @@ import { haversineKm } from '../../rules/geo.js';
 import { keyOf } from '../../server/places/keys.js';
 import { readTowns } from './geonames.js';
 import { groupBy } from './rows.js';
-import { readSpots } from './spots.js';
+import { FARTHEST_TOWN_KM, isCalled, readSpots } from './spots.js';
 
 const NEARBY_KM = 45;
-const REMOTE_KM = 270;
 // The nearest town lies across a border.
 const BORDER_SPOTS = [
   'Ada Bojana',
+  'Cadzand',
   'Isla Canela',
   'Lake Geneva',
+  'Lakolk',
   'Rømø',
   'Union Island',
 ];
@@ -66,13 +67,13 @@ test("each spot's nearest town is in its country, border spots aside", () => {
 
 test('the town that a spot names is nearby or, in remote parts, the nearest', () => {
   const isMisplaced = ({ spot, around }) => {
-    const key = keyOf(spot.town);
     const named = around.find(
       ({ town }) =>
-        town.countryCode === spot.countryCode &&
-        [town.name, ...town.aliases].some(name => keyOf(name) === key),
+        town.countryCode === spot.countryCode && isCalled(town, spot.town),
     );
-    return !named || named.km > (named === around[0] ? REMOTE_KM : NEARBY_KM);
+    return (
+      !named || named.km > (named === around[0] ? FARTHEST_TOWN_KM : NEARBY_KM)
+    );
   };
   assert.deepEqual(namesWhere(isMisplaced), []);
 });

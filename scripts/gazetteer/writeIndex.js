@@ -11,22 +11,46 @@ import { groupBy } from './rows.js';
 
 const CROWDED_FROM_NAMES = 150;
 const PLACES_PER_CROWDED_PREFIX = 40;
+const NAMESAKE_MIN_SCORE = 85;
+const HIGHLIGHTS_PER_AREA = 6;
+// Shorter keys are codes, which riders type on the way to longer names.
+const SHORTEST_AREA_WITH_HIGHLIGHTS = 4;
 
 const toUnits = degrees => Math.round(degrees * UNITS_PER_DEGREE);
 const namesPositions = ({ kind, isDistrict }) =>
   kind === 'spot' || (kind === 'town' && !isDistrict);
 
-function writePlaces(db, places) {
-  const regions = regionsOf(places);
+function writeAreas(db, regions, places) {
+  const addArea = db.prepare('INSERT INTO areas VALUES (?, ?)');
+  const addHighlight = db.prepare('INSERT INTO highlights VALUES (?, ?)');
+  const regionsWithNamesake = db
+    .prepare(
+      `SELECT region FROM names JOIN places ON id = place WHERE key = ? AND whole >= ${NAMESAKE_MIN_SCORE}`,
+    )
+    .pluck();
+  const placeIds = groupBy(
+    [...places.keys()].filter(id => !places[id].isTwin),
+    id => regions.get(places[id].regionCode).id,
+  );
+  for (const [key, regionIds] of areasOf([...regions.values()])) {
+    addArea.run(key, JSON.stringify(regionIds));
+    if (key.length < SHORTEST_AREA_WITH_HIGHLIGHTS) continue;
+    // "Faro" means the town, not the region that is named after it.
+    if (regionsWithNamesake.all(key).some(id => regionIds.includes(id)))
+      continue;
+    regionIds
+      .flatMap(id => placeIds.get(id)?.slice(0, HIGHLIGHTS_PER_AREA) ?? [])
+      .sort((a, b) => a - b)
+      .slice(0, HIGHLIGHTS_PER_AREA)
+      .forEach(id => addHighlight.run(key, id));
+  }
+}
+
+function writePlaces(db, regions, places) {
   const addRegion = db.prepare(
     'INSERT INTO regions VALUES (:id, :name, :country, :countryCode)',
   );
   for (const region of regions.values()) addRegion.run(region);
-
-  const addArea = db.prepare('INSERT INTO areas VALUES (?, ?)');
-  for (const [key, ids] of areasOf([...regions.values()])) {
-    addArea.run(key, JSON.stringify(ids));
-  }
 
   const addPlace = db.prepare(
     'INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?)',
@@ -94,9 +118,11 @@ function writeCrowdedPrefixes(db) {
 export function writeIndex(path, places) {
   const db = new Database(':memory:');
   db.exec(SCHEMA);
+  const regions = regionsOf(places);
   db.transaction(() => {
-    writePlaces(db, places);
+    writePlaces(db, regions, places);
     writeNames(db, places);
+    writeAreas(db, regions, places);
     writeCrowdedPrefixes(db);
   })();
   db.prepare('VACUUM INTO ?').run(path);

@@ -4,6 +4,8 @@ import { prefixRange } from './keys.js';
 const LANDMARK_REACH_KM = 120;
 // A village is too obscure to say where another place is.
 const LANDMARK_MIN_SCORE = 85;
+const MAX_LANDMARKS = 4;
+const SHORTEST_PREFIX = 3;
 const MAX_AREAS_PER_PREFIX = 60;
 
 /**
@@ -22,11 +24,15 @@ export function createAreaReader(db, names) {
     const key = words.join('');
     const exact = areas.all(key, key);
     const lists =
-      exact.length === 0 && unfinished ? areas.all(...prefixRange(key)) : exact;
+      exact.length === 0 && unfinished && key.length >= SHORTEST_PREFIX
+        ? areas.all(...prefixRange(key))
+        : exact;
     const regions = new Set(lists.flatMap(list => JSON.parse(list)));
     const landmarks = names
       .whole(words)
-      .filter(place => place.score >= LANDMARK_MIN_SCORE);
+      .filter(place => place.score >= LANDMARK_MIN_SCORE)
+      .sort((a, b) => b.score - a.score)
+      .slice(0, MAX_LANDMARKS);
     if (regions.size === 0 && landmarks.length === 0) return null;
 
     // A country's or region's border is sharp, where a landmark's reach is not.

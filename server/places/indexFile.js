@@ -30,6 +30,10 @@ export const SCHEMA = `
   ) WITHOUT ROWID;
   -- Space-separated keys that a mistyped query is compared with.
   CREATE TABLE spellings (bucket TEXT PRIMARY KEY, keys TEXT);
+  -- The places that answer when a country's or region's name is typed alone.
+  CREATE TABLE highlights (
+    key TEXT, place INT, PRIMARY KEY (key, place)
+  ) WITHOUT ROWID;
   -- Names of countries and regions, with a JSON list of the regions that they cover.
   CREATE TABLE areas (key TEXT PRIMARY KEY, regions TEXT) WITHOUT ROWID;
 `;

@@ -4,6 +4,8 @@ import { keysOfWords, prefixRange, spellingBuckets } from './keys.js';
 
 const SHORTEST_WITH_ONE_SLIP = 4;
 const SHORTEST_WITH_TWO_SLIPS = 8;
+// Level with the whole name of a town of 30,000 people.
+const HIGHLIGHT_SCORE = 100;
 // Added to a name's score as a prefix, by the number of slips.
 const SLIP_POINTS = { 1: -4, 2: -22 };
 
@@ -29,6 +31,7 @@ export function createNames(db) {
   const bySlip = select('part + ?', 'names', 'key = ?');
   const byPrefix = select('part', 'names', 'key BETWEEN ? AND ?');
   const byCrowdedPrefix = select('part', 'crowded', 'prefix = ?');
+  const byArea = select(HIGHLIGHT_SCORE, 'highlights', 'key = ?');
   const spellings = db
     .prepare('SELECT keys FROM spellings WHERE bucket = ?')
     .pluck();
@@ -49,6 +52,7 @@ export function createNames(db) {
 
   return {
     whole: words => keysOfWords(words).flatMap(key => byKey.all(key)),
+    highlights: words => byArea.all(words.join('')),
     starting: words =>
       keysOfWords(words).flatMap(key => {
         const best = byCrowdedPrefix.all(key);

@@ -6,7 +6,8 @@ import {
 import { bandOf, PLACE_COLUMNS, UNITS_PER_DEGREE } from './indexFile.js';
 
 const FIRST_RADIUS_KM = 5;
-const GROWTH = 1.5;
+// From mid-ocean, a longer step would sweep in half a continent's towns.
+const MAX_STEP_KM = 200;
 const RADIANS = Math.PI / 180;
 
 /** The bands and the one or two longitude ranges that hold a circle. */
@@ -52,7 +53,7 @@ export function createNearest(db) {
     if (!(Math.abs(point.lat) <= 90 && Number.isFinite(point.lng))) {
       throw new RangeError(`${point.lat}, ${point.lng} is not a position.`);
     }
-    for (let km = FIRST_RADIUS_KM; ; km *= GROWTH) {
+    for (let km = FIRST_RADIUS_KM; ; km += Math.min(km, MAX_STEP_KM)) {
       const place = nearestWithin(kind, point, km);
       if (place) return place;
     }

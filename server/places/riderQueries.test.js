@@ -65,6 +65,26 @@ san diego|32.72|-117.16; santa cruz ca|36.97|-122.03; tampa|27.95|-82.46; ft lau
 kitty hawk|36.06|-75.7; vancouver|49.25|-123.12; la paz mexico|24.14|-110.31; puerto vallarta|20.62|-105.23
 grenada|12.1|-61.7; anguilla|18.22|-63.05; recife|-8.05|-34.88; fortim|-4.45|-37.8
 luis correia|-2.88|-41.67; montevideo|-34.9|-56.19; santa marta|11.24|-74.2; la serena|-29.9|-71.25
+zahara|36.14|-5.85; marbella|36.51|-4.89; gandia|38.97|-0.18; alcudia|39.85|3.12
+la santa|29.11|-13.66; caleta de fuste|28.4|-13.86; santander|43.46|-3.8; tavira|37.13|-7.65
+caparica|38.64|-9.23; nazare|39.6|-9.07; narbonne plage|43.16|3.17; sete|43.4|3.7
+la grande motte|43.56|4.08; saint brevin|47.25|-2.17; ouistreham|49.28|-0.26; royan|45.63|-1.03
+porto vecchio|41.59|9.28; marsala|37.8|12.44; sant antioco|39.07|8.45; lignano|45.68|13.12
+ostia|41.73|12.28; domaso|46.15|9.33; rerik|54.1|11.61; boltenhagen|53.99|11.2
+großenbrode|54.37|11.08; stralsund|54.31|13.08; scharbeutz|54.03|10.75; wangerooge|53.79|7.9
+dangast|53.45|8.12; stein bei kiel|54.42|10.27; katwijk|52.2|4.4; harderwijk|52.35|5.62
+lemmer|52.84|5.71; medemblik|52.77|5.1; nieuwpoort|51.13|2.75; skagen|57.72|10.58
+aarhus|56.16|10.21; halmstad|56.67|12.86; swinemünde|53.91|14.25; parnu|58.39|24.5
+bournemouth|50.72|-1.88; marazion|50.13|-5.47; tynemouth|55.02|-1.42; sligo|54.27|-8.47
+kefalos|36.75|26.96; thessaloniki|40.64|22.93; lefkas|38.8|20.68; varna|43.21|27.91
+cesme|38.32|26.3; marsa matruh|31.35|27.24; tanger|35.77|-5.8; dakar|14.69|-17.44
+malindi|-3.22|40.12; dar es salaam|-6.82|39.27; swakopmund|-22.68|14.53; plettenberg bay|-34.05|23.37
+ras al khaimah|25.79|55.94; bahrain|26.2|50.58; negombo|7.21|79.84; vung tau|10.35|107.08
+cebu|10.32|123.89; taiwan|23.7|120.7|200; cairns|-16.92|145.77; freo|-32.06|115.74
+wellington nz|-41.29|174.78; kihei|20.76|-156.45; galveston|29.3|-94.8; nags head|35.96|-75.62
+charleston sc|32.78|-79.93; montreal|45.51|-73.59; el sargento|24.08|-110; sayulita|20.87|-105.44
+sosua|19.75|-70.52; st kitts|17.3|-62.73; belize|17.5|-88.2|100; pecem|-3.55|-38.83
+maceio|-9.67|-35.74; ilha do guajiru|-2.88|-39.91; mar del plata|-38|-57.55; riohacha|11.54|-72.91
 `
   .trim()
   .split(/; |\n/)

@@ -5,7 +5,7 @@ import { createNames } from './names.js';
 
 const MAX_RESULTS = 10;
 const MAX_CHARACTERS = 100;
-const MAX_WORDS = 10;
+const MAX_WORDS = 9;
 
 // Scores are explained in docs/places.md.
 const CONVINCING_SCORE = 70;
@@ -20,7 +20,7 @@ const FILLER_WORDS = new Set(
   `kite kiting kitesurf kitesurfing kitesurfen kitespot kitebeach wing spot near the
   beach strand playa praia plage spiaggia bay lagoon laguna lagoa lagune
   island islands isle insel isla ilha ile isola lake lago lac
-  airport flughafen of de del do da di`.split(/\s+/),
+  airport flughafen bei in on of de del do da di`.split(/\s+/),
 );
 
 const lower = (places, points) =>
@@ -71,6 +71,7 @@ export function createSearch(db) {
   function readAsTyped(words, readings) {
     return [
       ...names.whole(words),
+      ...names.highlights(words),
       ...names.starting(words),
       ...readings.flatMap(({ name, fit }) => inArea(names.whole(name), fit)),
     ];
