@@ -1,3 +1,77 @@
-export default function PlaceChooser() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { MODE_ICONS } from '../../constants/icons';
+import { useActivePlace } from '../../hooks/useActivePlace';
+import { useMe } from '../../hooks/useMe';
+import { isSamePlace } from '../../hooks/usePlaceSearch';
+import { usePosition } from '../../hooks/usePosition';
+import { Banner, RowGroup } from '../shared';
+import PlaceFinder from './PlaceFinder';
+import PlaceRow from './PlaceRow';
+import PositionRow, { PositionProblem } from './PositionRow';
+
+function Choices({ title, initial, exact, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const home = useMe()?.homeSpot;
+  const { place: activePlace } = useActivePlace();
+  const position = usePosition({ exact });
+  const [unnamed, setUnnamed] = useState(false);
+  const choose = ({ name, lat, lng, countryCode }) =>
+    onChoose({ name, lat, lng, countryCode });
+
+  return (
+    <PlaceFinder
+      title={title}
+      current={initial}
+      mapStart={initial ?? home ?? activePlace}
+      exact={exact}
+      onChoose={choose}
+      onClose={onClose}
+      shortcuts={
+        <>
+          <RowGroup>
+            <PositionRow
+              title={t('place.myPosition')}
+              subtitle={t(exact ? 'place.exact' : 'place.rounded')}
+              position={position}
+              onFound={place =>
+                place.unnamed ? setUnnamed(true) : choose(place)
+              }
+            />
+            {home && (
+              <PlaceRow
+                icon={MODE_ICONS.home}
+                title={t('place.home')}
+                subtitle={home.name}
+                current={isSamePlace(home, initial)}
+                onPress={() => choose(home)}
+              />
+            )}
+          </RowGroup>
+          <PositionProblem
+            position={position}
+            instead={t('place.searchInstead')}
+          />
+          {unnamed && <Banner tone="warning" text={t('place.cannotName')} />}
+        </>
+      }
+    />
+  );
+}
+
+/** Asks for one place, for a form. The caller closes it after `onChoose`. */
+export default function PlaceChooser({ visible, ...props }) {
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={props.title}
+      visible={Boolean(visible)}
+      onRequestClose={props.onClose}
+    >
+      <Choices {...props} />
+    </Modal>
+  );
 }

@@ -1,1 +1,45 @@
-export default {};
+export default {
+  title: 'Wo suchst du?',
+  search: 'Ort suchen',
+  searchHint: 'Spot, Ort oder Insel',
+  tripHint: 'Reiseziel: Spot, Ort oder Insel',
+  radius: 'Umkreis',
+  nearMe: 'In der Nähe',
+  home: 'Homespot',
+  trip: 'Reise',
+  current: 'ausgewählt',
+  busiest: 'Orte mit dem meisten Material',
+  showWithin: 'Material bis {{radius}} um {{place}} zeigen',
+  setHome: 'Lege deinen Homespot fest',
+  signInForHome: 'Melde dich an, um ihn festzulegen',
+  myPosition: 'Mein aktueller Standort',
+  rounded: 'Dein Standort, auf 1 km gerundet',
+  exact: 'Dein genauer Standort',
+  locating: 'Standort wird gesucht …',
+  locationOff: 'Der Standortzugriff ist aus',
+  noPosition: 'Dein Standort wurde nicht gefunden.',
+  denied: {
+    inSettings:
+      'Erlaube den Standortzugriff in den Einstellungen, um deinen Standort zu nutzen.',
+    inBrowser:
+      'Erlaube dieser Seite den Standortzugriff in deinem Browser, um deinen Standort zu nutzen.',
+    openSettings: 'Einstellungen',
+  },
+  homeOrTripInstead: 'Du kannst auch einen Homespot oder ein Reiseziel wählen.',
+  searchInstead: 'Du kannst den Ort auch suchen.',
+  offline: 'Dein Homespot und die letzten Orte funktionieren weiter.',
+  noneFound: 'Kein Ort gefunden',
+  noneFoundHint:
+    'Versuche den nächsten Ort oder zeige die Stelle auf der Karte.',
+  dropPin: 'Auf der Karte wählen',
+  tapMap: 'Tippe auf die Karte',
+  pin: 'Gewählte Stelle',
+  pinRounded: 'Die Stelle wird auf 1 km gerundet.',
+  pinExact: 'Der genaue Punkt wird verwendet.',
+  usePin: 'Diesen Ort verwenden',
+  cannotName:
+    'Ohne Verbindung lässt sich der Ort nicht benennen. Versuche es noch einmal oder wähle deinen Homespot oder einen der letzten Orte.',
+  map: 'Karte',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+};

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  searchHint: 'Try “evo 9m”',
+  browse: 'Browse',
+  people: 'People',
+  all: 'All',
+  categories: 'Categories',
+  type: 'Type of listing',
+  near: '{{number}} near {{place}}',
+  nearYou: '{{number}} near you',
+  worldwide: '{{number}} worldwide',
+  newest: 'Newest gear',
+  listings_one: '{{count}} listing',
+  listings_other: '{{count}} listings',
+  bySizeAndBrand: '{{category}} by size and brand',
+  byTypeAndBrand: '{{category}} by type and brand',
+  demo: 'Demo data: these listings and people are made up.',
+  notRefreshed: 'This could not be refreshed. You see what was loaded last.',
+  welcome: {
+    title: 'Where do you ride?',
+    text: 'Find used gear at your home spot, or where your next trip goes.',
+    search: 'Find a place',
+  },
+  empty: {
+    title: 'No gear here yet',
+    within: 'Nothing within {{radius}} of {{place}}.',
+    anywhere: 'Be the first: say what you are looking for, or offer your gear.',
+    widen: 'Widen to {{radius}} · {{listings}}',
+    nearest: 'Nearest places with gear',
+    post: 'Post a listing',
+    postWanted: 'Post a Wanted listing',
+  },
+};

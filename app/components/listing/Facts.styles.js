@@ -1,0 +1,6 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(({ space }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
+  fact: { width: '33.3%', paddingRight: space.sm },
+}));
