@@ -1,1 +1,62 @@
-export default {};
+export default {
+  title: {
+    listing: 'Anzeige melden',
+    user: 'Profil melden',
+    message: 'Nachricht melden',
+  },
+  question: 'Was stimmt nicht?',
+  reason: {
+    scam: 'Betrug',
+    wrong_category: 'Falsche Kategorie',
+    offensive: 'Anstößig',
+    sold: 'Schon verkauft',
+    other: 'Etwas anderes',
+  },
+  chooseReason: 'Wähle einen Grund.',
+  note: 'Details (optional)',
+  noteHint: 'Nur die Moderation sieht deine Meldung und deinen Namen.',
+  send: 'Meldung senden',
+  sent: 'Danke. Die Moderation sieht es sich an.',
+  ownThing: 'Du kannst dich und deine eigenen Beiträge nicht melden.',
+  hidden: {
+    waitingTitle: 'Bis zur Prüfung ausgeblendet',
+    waiting:
+      'Mehrere Leute haben diese Anzeige gemeldet. Bis die Moderation sie geprüft hat, siehst nur du sie.',
+    reviewedTitle: 'Von der Moderation ausgeblendet',
+    reviewed: 'Nur du kannst diese Anzeige sehen.',
+    reasons: 'Gemeldet als: {{reasons}}.',
+  },
+  console: {
+    title: 'Moderation',
+    view: {
+      open: 'Offene Meldungen',
+      hidden: 'Ausgeblendet',
+      suspended: 'Gesperrt',
+      log: 'Protokoll',
+      usage: 'Nutzung',
+    },
+    target: { listing: 'Anzeige', user: 'Profil', message: 'Nachricht' },
+    state: { open: 'offen', actioned: 'bearbeitet', dismissed: 'abgewiesen' },
+    action: {
+      hide: 'Anzeige ausblenden',
+      keepHidden: 'Ausgeblendet lassen',
+      restore: 'Anzeige wiederherstellen',
+      dismiss: 'Meldungen abweisen',
+      suspend: 'Konto sperren',
+      reinstate: 'Konto entsperren',
+    },
+    askSuspend:
+      'Dieses Konto sperren? Es wird abgemeldet und seine Anzeigen verschwinden.',
+    automatic: 'Automatisch',
+    devices: 'Geräte',
+    empty: 'Hier ist nichts.',
+    more: 'Mehr anzeigen',
+    noName: 'Gelöschtes oder namenloses Konto',
+    note: 'Notiz fürs Protokoll (optional)',
+    photo: 'Gemeldetes Foto',
+    signOut: 'Abmelden',
+    notAllowed: 'Diese Adresse gehört nicht zur Moderation.',
+    notModerators: 'Konten der Moderation lassen sich nicht sperren.',
+    listingsOnly: 'Nur Anzeigen lassen sich ausblenden oder wiederherstellen.',
+  },
+};

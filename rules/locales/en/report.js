@@ -1,1 +1,62 @@
-export default {};
+export default {
+  title: {
+    listing: 'Report this listing',
+    user: 'Report this profile',
+    message: 'Report this message',
+  },
+  question: 'What is wrong?',
+  reason: {
+    scam: 'Scam or fraud',
+    wrong_category: 'Wrong category',
+    offensive: 'Offensive',
+    sold: 'Already sold',
+    other: 'Something else',
+  },
+  chooseReason: 'Choose a reason.',
+  note: 'Details (optional)',
+  noteHint: 'Only moderators see your report and your name.',
+  send: 'Send report',
+  sent: 'Thank you. A moderator will look at it.',
+  ownThing: 'You cannot report yourself or what you posted.',
+  hidden: {
+    waitingTitle: 'Hidden while we review it',
+    waiting:
+      'Several people reported this listing. Only you can see it until a moderator has looked at it.',
+    reviewedTitle: 'Hidden by a moderator',
+    reviewed: 'Only you can see this listing.',
+    reasons: 'Reported as: {{reasons}}.',
+  },
+  console: {
+    title: 'Moderation',
+    view: {
+      open: 'Open reports',
+      hidden: 'Hidden',
+      suspended: 'Suspended',
+      log: 'Log',
+      usage: 'Usage',
+    },
+    target: { listing: 'Listing', user: 'Profile', message: 'Message' },
+    state: { open: 'open', actioned: 'acted on', dismissed: 'dismissed' },
+    action: {
+      hide: 'Hide listing',
+      keepHidden: 'Keep hidden',
+      restore: 'Restore listing',
+      dismiss: 'Dismiss reports',
+      suspend: 'Suspend user',
+      reinstate: 'Reinstate user',
+    },
+    askSuspend:
+      'Suspend this user? They are signed out and their listings vanish.',
+    automatic: 'Automatic',
+    devices: 'Devices',
+    empty: 'Nothing here.',
+    more: 'Show more',
+    noName: 'Deleted or unnamed user',
+    note: 'Note for the log (optional)',
+    photo: 'Reported photo',
+    signOut: 'Sign out',
+    notAllowed: 'This address is not a moderator’s.',
+    notModerators: 'A moderator cannot be suspended.',
+    listingsOnly: 'Only a listing can be hidden or restored.',
+  },
+};

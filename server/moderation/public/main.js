@@ -1,0 +1,121 @@
+import { isSignedIn, read, signOut } from './api.js';
+import { caseCard } from './caseCard.js';
+import { el, form, nameOf, t, timeOf } from './dom.js';
+import { signInForm } from './signIn.js';
+
+function logEntry(entry) {
+  const who = entry.moderator
+    ? nameOf(entry.moderator.email)
+    : t('report.console.automatic');
+  const target = t(`report.console.target.${entry.targetType}`);
+  return el(
+    'article',
+    { className: 'card entry' },
+    el('strong', {}, t(`report.console.action.${entry.action}`)),
+    el('p', {}, `${target} ${entry.targetId} · ${nameOf(entry.authorName)}`),
+    entry.note && el('p', {}, entry.note),
+    el('p', { className: 'muted' }, `${who} · ${timeOf(entry.createdAt)}`),
+  );
+}
+
+const usageEntry = ({ name, screen, count, devices }) =>
+  el(
+    'article',
+    { className: 'card entry' },
+    el('strong', {}, `${count} × ${name} ${screen ?? ''}`),
+    el(
+      'p',
+      { className: 'muted' },
+      `${t('report.console.devices')}: ${devices}`,
+    ),
+  );
+
+const cases = view => ({
+  path: `/moderation/cases?view=${view}`,
+  draw: item => caseCard(item, showView),
+});
+
+const VIEWS = {
+  open: cases('open'),
+  hidden: cases('hidden'),
+  suspended: cases('suspended'),
+  log: { path: '/moderation/log', draw: logEntry },
+  usage: { path: '/moderation/usage', draw: usageEntry },
+};
+
+const chosenView = () =>
+  Object.keys(VIEWS).find(name => location.hash === `#${name}`) ?? 'open';
+
+const show = (...children) =>
+  document
+    .querySelector('main')
+    .replaceChildren(el('h1', {}, t('report.console.title')), ...children);
+
+const buttonForm = (label, action) =>
+  form('stack', action, el('button', { className: 'secondary' }, label));
+
+/** One page of a view, ending in the button that brings the next. */
+async function pageOf(view, cursor) {
+  const url = new URL(view.path, location.origin);
+  if (cursor) {
+    url.searchParams.set('cursor', cursor);
+  }
+  const { items, nextCursor } = await read(url);
+  const more = buttonForm(t('report.console.more'), async () =>
+    more.replaceWith(...(await pageOf(view, nextCursor))),
+  );
+  return [...items.map(view.draw), ...(nextCursor ? [more] : [])];
+}
+
+const navigation = chosen =>
+  el(
+    'nav',
+    { className: 'line' },
+    Object.keys(VIEWS).map(name =>
+      el(
+        'a',
+        {
+          href: `#${name}`,
+          className: name === chosen ? 'button' : 'button secondary',
+          ariaCurrent: name === chosen ? 'page' : null,
+        },
+        t(`report.console.view.${name}`),
+      ),
+    ),
+    buttonForm(t('report.console.signOut'), () => signOut().then(showView)),
+  );
+
+async function showFailure(error) {
+  if (error.code === 'forbidden' || error.code === 'unauthorized') {
+    await signOut();
+    const notice =
+      error.code === 'forbidden' ? 'report.console.notAllowed' : 'auth.expired';
+    show(signInForm(t(notice), showView));
+  } else {
+    show(
+      el('p', { role: 'alert' }, error.message),
+      buttonForm(t('common.retry'), showView),
+    );
+  }
+}
+
+async function showView() {
+  if (!isSignedIn()) {
+    show(signInForm(null, showView));
+    return;
+  }
+  const name = chosenView();
+  try {
+    const page = await pageOf(VIEWS[name]);
+    const empty = el('p', { className: 'card' }, t('report.console.empty'));
+    // The moderator may have moved on while this one loaded.
+    if (name === chosenView()) {
+      show(navigation(name), ...(page.length > 0 ? page : [empty]));
+    }
+  } catch (error) {
+    await showFailure(error);
+  }
+}
+
+addEventListener('hashchange', showView);
+showView();
