@@ -8,6 +8,7 @@ import { Fragment, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { onAccountChange, useSessionStore } from '../../context/session';
 import { useTheme } from '../../context/theme';
+import { useKeepLanguage } from '../../hooks/useAccount';
 import { useKeepMeFresh, useMe } from '../../hooks/useMe';
 import LiveConnection from '../chat/LiveConnection';
 import DraftPublisher from '../posting/DraftPublisher';
@@ -47,6 +48,7 @@ export default function Navigation() {
   const navigation = useNavigationContainerRef();
   const me = useMe();
   useKeepMeFresh();
+  useKeepLanguage();
   useResetOnSignOut(navigation);
   return (
     <NavigationContainer
