@@ -3,6 +3,7 @@ export default {
   browse: 'Stöbern',
   people: 'Leute',
   all: 'Alle',
+  allCategories: 'Alle Kategorien',
   categories: 'Kategorien',
   type: 'Art der Anzeige',
   near: '{{number}} bei {{place}}',
@@ -13,7 +14,7 @@ export default {
   listings_other: '{{count}} Anzeigen',
   bySizeAndBrand: '{{category}} nach Größe und Marke',
   byTypeAndBrand: '{{category}} nach Art und Marke',
-  demo: 'Demodaten: Anzeigen und Personen sind erfunden.',
+  demo: 'Erfundene Demodaten',
   notRefreshed:
     'Das Aktualisieren hat nicht geklappt. Du siehst den letzten Stand.',
   welcome: {

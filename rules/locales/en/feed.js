@@ -3,6 +3,7 @@ export default {
   browse: 'Browse',
   people: 'People',
   all: 'All',
+  allCategories: 'All categories',
   categories: 'Categories',
   type: 'Type of listing',
   near: '{{number}} near {{place}}',
@@ -13,7 +14,7 @@ export default {
   listings_other: '{{count}} listings',
   bySizeAndBrand: '{{category}} by size and brand',
   byTypeAndBrand: '{{category}} by type and brand',
-  demo: 'Demo data: these listings and people are made up.',
+  demo: 'Demo data, all made up',
   notRefreshed: 'This could not be refreshed. You see what was loaded last.',
   welcome: {
     title: 'Where do you ride?',
