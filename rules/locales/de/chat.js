@@ -28,6 +28,7 @@ export default {
     openListing: 'Anzeige öffnen: {{title}}',
     profile: 'Profil ansehen',
     reportLatest: 'Letzte Nachricht melden',
+    reportHint: 'Halte eine Nachricht gedrückt, um genau diese zu melden.',
     report: 'Nachricht melden',
     today: 'Heute',
     yesterday: 'Gestern',
@@ -49,6 +50,7 @@ export default {
     camera: 'Foto aufnehmen',
     library: 'Aus der Mediathek wählen',
     previewTitle: 'Dieses Foto senden?',
+    sendPhoto: 'Foto abschicken',
     notSaved:
       'Die Nachricht konnte auf diesem Gerät nicht gespeichert werden. Versuch es noch einmal.',
   },
@@ -67,6 +69,7 @@ export default {
     discard: 'Verwerfen',
   },
   banner: {
+    dismiss: 'Ausblenden',
     open: 'Neue Nachricht von {{name}}: {{text}}',
   },
   refusal: {

@@ -27,6 +27,7 @@ export default {
     openListing: 'Open listing: {{title}}',
     profile: 'View profile',
     reportLatest: 'Report the last message',
+    reportHint: 'Press and hold any message to report that one.',
     report: 'Report message',
     today: 'Today',
     yesterday: 'Yesterday',
@@ -48,6 +49,7 @@ export default {
     camera: 'Take a photo',
     library: 'Choose from library',
     previewTitle: 'Send this photo?',
+    sendPhoto: 'Send photo',
     notSaved: 'The message could not be saved on this device. Try again.',
   },
   photoProblem: {
@@ -65,6 +67,7 @@ export default {
     discard: 'Discard',
   },
   banner: {
+    dismiss: 'Dismiss',
     open: 'New message from {{name}}: {{text}}',
   },
   refusal: {

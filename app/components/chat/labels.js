@@ -1,0 +1,40 @@
+export const nameOf = (t, person) =>
+  person.deleted ? t('chat.deletedUser') : person.displayName;
+
+export const subjectOf = (t, { listing }) =>
+  listing?.title ?? t('chat.general');
+
+export function previewOf(t, conversation) {
+  const { lastSeq, lastSenderId, lastMessagePreview, other } = conversation;
+  if (lastSeq === 0) {
+    return t('chat.inbox.nothingYet');
+  }
+  const text = lastMessagePreview || t('chat.photo');
+  return lastSenderId === other.id ? text : t('chat.inbox.own', { text });
+}
+
+const REASONS = {
+  gone: 'chat.refusal.gone',
+  forbidden: 'chat.refusal.gone',
+  unreadable: 'chat.photoProblem.unreadable',
+};
+
+/** Why a message failed or a conversation is closed, from its code. */
+export const reasonOf = (t, code) =>
+  t([REASONS[code] ?? `refusal.${code}`, 'refusal.internal']);
+
+const dayOf = time => new Date(time).toDateString();
+export const isSameDay = (a, b) => dayOf(a) === dayOf(b);
+
+export function dayLabel(t, format, time) {
+  const today = new Date();
+  const yesterday = new Date().setDate(today.getDate() - 1);
+  if (isSameDay(time, today)) {
+    return t('chat.thread.today');
+  }
+  if (isSameDay(time, yesterday)) {
+    return t('chat.thread.yesterday');
+  }
+  const thisYear = format.year(time) === format.year(today);
+  return thisYear ? format.day(time) : format.date(time);
+}
