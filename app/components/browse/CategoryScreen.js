@@ -1,5 +1,79 @@
-import { Header, Screen } from '../shared';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CATEGORIES } from '../../../rules/gear/catalogue';
+import { changeFilters, useFiltersStore } from '../../context/filtersStore';
+import { useFacets } from '../../hooks/useListingSearch';
+import { categoryOf } from '../../utils/facets';
+import FilterPills from '../search/FilterPills';
+import Results from '../search/Results';
+import { Header, OfflineBanner, PlacePill, Screen } from '../shared';
+import BrowseScreen from './BrowseScreen';
+import FacetChips from './FacetChips';
+import YearChips from './YearChips';
 
-export default function CategoryScreen() {
-  return <Screen header={<Header title="Category" />} />;
+// The facets with a row of their own. Any other filter shows as a pill.
+const ROWS = ['sizeBand', 'brand', 'model', 'yearMin', 'subtype'];
+
+/** The page opens on its route's category, and then follows a choice of another under Filters. */
+function useCategoryFilters(category, navigation) {
+  const { filters, change } = useFiltersStore();
+  const opened = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      const chosen = categoryOf(useFiltersStore.getState().filters);
+      if (opened.current === category && chosen && chosen !== category) {
+        navigation.setParams({ category: chosen });
+      } else {
+        opened.current = category;
+        change({ category: [category] });
+      }
+    }, [category, change, navigation]),
+  );
+  return { filters: changeFilters(filters, { category: [category] }), change };
+}
+
+function CategoryPage({ category, navigation }) {
+  const { t } = useTranslation();
+  const { filters, change } = useCategoryFilters(category, navigation);
+  const facets = useFacets(filters, ROWS);
+  const row = { filters, facets: facets.data, onChange: change };
+
+  return (
+    <Screen
+      wide
+      header={
+        <Header
+          title={t(`gear.categories.${category}`)}
+          right={<PlacePill />}
+        />
+      }
+    >
+      <OfflineBanner />
+      <Results key={category} filters={filters} facets={facets} keepsCategory>
+        {ROWS.map(name =>
+          name === 'yearMin' ? (
+            <YearChips key={name} {...row} />
+          ) : (
+            <FacetChips key={name} name={name} {...row} />
+          ),
+        )}
+        <FilterPills
+          filters={filters}
+          except={['category', ...ROWS]}
+          onChange={change}
+        />
+      </Results>
+    </Screen>
+  );
+}
+
+export default function CategoryScreen({ route, navigation }) {
+  const { category } = route.params;
+  // A link can name anything.
+  return CATEGORIES.includes(category) ? (
+    <CategoryPage category={category} navigation={navigation} />
+  ) : (
+    <BrowseScreen navigation={navigation} />
+  );
 }

@@ -1,0 +1,138 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFiltersStore } from '../../context/filtersStore';
+import { useTheme } from '../../context/theme';
+import { MapView } from '../../device/MapView';
+import { useActivePlace } from '../../hooks/useActivePlace';
+import { useMapPins } from '../../hooks/useMapPins';
+import { clusterPins, openGroup } from '../../utils/clusterPins';
+import { Button, IconButton, useBottomRoom } from '../shared';
+import GroupSheet from './GroupSheet';
+import useStyles from './MapArea.styles';
+import MapControls from './MapControls';
+import MapStatus from './MapStatus';
+import MiniCard from './MiniCard';
+import { useMarkers } from './useMarkers';
+import { useSearchedArea } from './useSearchedArea';
+
+const WORLD = { lat: 25, lng: 0, radiusKm: 9000 };
+
+export default function MapArea({ layer, onLayerChange }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const bottom = useBottomRoom();
+  const { place, radius } = useActivePlace();
+  const filters = useFiltersStore(store => store.filters);
+  const map = useRef(null);
+  const area = useSearchedArea(JSON.stringify([layer, filters]));
+  const { view, searchAfterMove } = area;
+  const query = useMapPins(layer, area.bounds, filters);
+  const pins = query.data?.pins;
+  const [chosen, setChosen] = useState(null);
+  const [listed, setListed] = useState(null);
+
+  const home = place
+    ? { lat: place.lat, lng: place.lng, radiusKm: radius }
+    : WORLD;
+  const groupsIn = useMemo(() => clusterPins(pins ?? []), [pins]);
+  const groups = useMemo(() => (view ? groupsIn(view) : []), [groupsIn, view]);
+  // A pin that was sold or filtered out takes its card with it.
+  const chosenPin =
+    chosen?.layer === layer && pins?.find(pin => pin.id === chosen.id);
+
+  const press = useCallback(
+    group => {
+      if (group.count === 1) {
+        setChosen({ layer, id: group.pins[0].id });
+        return;
+      }
+      const { camera, needsPins, bounds } = openGroup(group, view.zoom);
+      setChosen(null);
+      if (!camera) {
+        setListed({ ...group, bounds });
+        return;
+      }
+      if (needsPins) {
+        searchAfterMove();
+      }
+      map.current.moveTo(camera);
+    },
+    [layer, view, searchAfterMove],
+  );
+  const markers = useMarkers(groups, {
+    layer,
+    chosenId: chosenPin?.id,
+    onPress: press,
+  });
+
+  return (
+    <View style={styles.area}>
+      <MapControls layer={layer} onLayerChange={onLayerChange} />
+      <View style={styles.area}>
+        <MapView
+          ref={map}
+          initialCenter={home}
+          initialRadiusKm={home.radiusKm}
+          circle={place ? home : undefined}
+          markers={markers}
+          onViewChange={area.onViewChange}
+          onPress={() => setChosen(null)}
+          dark={isDark}
+          accessibilityLabel={t('browse.map.label')}
+          zoomInLabel={t('browse.map.zoomIn')}
+          zoomOutLabel={t('browse.map.zoomOut')}
+          style={styles.area}
+        />
+        {area.hasMoved && (
+          <View style={styles.top}>
+            <Button
+              compact
+              icon="refresh"
+              title={t('browse.map.searchArea')}
+              onPress={area.searchHere}
+              style={styles.searchArea}
+            />
+          </View>
+        )}
+        <View style={[styles.bottom, { bottom }]}>
+          {place && (
+            <IconButton
+              variant="floating"
+              icon="locate"
+              color="accent"
+              label={t('browse.map.backTo', { place: place.name })}
+              onPress={() => {
+                searchAfterMove();
+                map.current.moveTo(home);
+              }}
+              style={styles.locate}
+            />
+          )}
+          {chosenPin ? (
+            <MiniCard
+              layer={layer}
+              pin={chosenPin}
+              onClose={() => setChosen(null)}
+            />
+          ) : (
+            <MapStatus
+              layer={layer}
+              query={query}
+              hasMoved={area.hasMoved}
+              onList={count => setListed({ count, pins, bounds: area.bounds })}
+            />
+          )}
+        </View>
+      </View>
+      {listed && (
+        <GroupSheet
+          layer={layer}
+          group={listed}
+          onClose={() => setListed(null)}
+        />
+      )}
+    </View>
+  );
+}

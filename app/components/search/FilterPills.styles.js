@@ -1,0 +1,6 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(() => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  pills: { flex: 1 },
+}));
