@@ -18,6 +18,7 @@ export function createLink(ctx, socket, { userId, sessionId }, answer) {
   let work = Promise.resolve();
   let waiting = 0;
   let isAlive = true;
+  let closing;
   let minute = { endsAt: 0, frames: 0 };
   const isOpen = () => socket.readyState === socket.OPEN;
 
@@ -36,7 +37,7 @@ export function createLink(ctx, socket, { userId, sessionId }, answer) {
     /** Resolves once the frame under way is finished. Frames behind it are dropped unanswered. */
     close([code, reason]) {
       socket.close(code, reason);
-      setTimeout(() => socket.terminate(), CLOSING_TIME).unref();
+      closing ??= setTimeout(() => socket.terminate(), CLOSING_TIME);
       return work;
     },
 
@@ -71,6 +72,7 @@ export function createLink(ctx, socket, { userId, sessionId }, answer) {
         .then(Boolean),
   };
 
+  socket.once('close', () => clearTimeout(closing));
   socket.on('pong', () => {
     isAlive = true;
   });

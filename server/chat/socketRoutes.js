@@ -6,14 +6,32 @@ import { openSwitchboard } from './switchboard.js';
 const MAX_FRAME_BYTES = 64 * 1024;
 const HANDSHAKE_TIMEOUT = 10_000;
 
+/**
+ * Node lets go of a connection that asks for an upgrade, whatever its path, so one
+ * that is refused would stay open for good. Returns the set of those not yet accepted.
+ */
+function watchHandshakes(app) {
+  const pending = new Set();
+  app.server.prependListener('upgrade', (request, connection) => {
+    pending.add(connection);
+    connection.once('close', () => pending.delete(connection));
+    // An accepted socket clears this timeout.
+    connection.setTimeout(HANDSHAKE_TIMEOUT, () => connection.destroy());
+  });
+  app.addHook('onResponse', async ({ raw: { socket } }) => {
+    if (pending.has(socket)) {
+      socket.destroySoon();
+    }
+  });
+  app.addHook('preClose', async () =>
+    pending.forEach(connection => connection.destroy()),
+  );
+  return pending;
+}
+
 export default async function socketRoutes(app, { ctx }) {
   const switchboard = openSwitchboard(ctx);
-
-  // Node stops timing a connection that asks for an upgrade, whatever its path.
-  // An accepted socket clears this timeout.
-  app.server.prependListener('upgrade', (request, connection) =>
-    connection.setTimeout(HANDSHAKE_TIMEOUT, () => connection.destroy()),
-  );
+  const handshakes = watchHandshakes(app);
 
   await app.register(websocket, {
     options: {
@@ -28,6 +46,7 @@ export default async function socketRoutes(app, { ctx }) {
   });
 
   app.get('/ws', { websocket: true }, (socket, request) => {
+    handshakes.delete(request.raw.socket);
     const { userId, sessionId } = request;
     const t = translatorFor(languageOf(request));
     switchboard.add(socket, { userId, sessionId }, answerFrames(ctx, t));
