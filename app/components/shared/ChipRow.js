@@ -3,7 +3,7 @@ import useStyles from './ChipRow.styles';
 import Text from './Text';
 
 /** Chips in one line that scrolls from edge to edge, or with `wrap` in several lines. */
-export default function ChipRow({ label, wrap, children, style }) {
+export default function ChipRow({ label, wrap, children, style, scrollRef }) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={style}>
@@ -16,6 +16,7 @@ export default function ChipRow({ label, wrap, children, style }) {
         <View style={[styles.chips, styles.wrapped]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

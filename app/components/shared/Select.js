@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { foldText } from '../../../rules/text';
 import { useTheme } from '../../context/theme';
@@ -38,12 +38,21 @@ export default function Select({
   const { colors } = useTheme();
   const { t } = useTranslation();
   const dropdown = useRef(null);
+  const frame = useRef(null);
+  const { height } = useWindowDimensions();
+  const [opensUp, setOpensUp] = useState(false);
   const chosen = options.find(option => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
 
+  // Left alone, the library opens downwards even with room for one option only.
+  function open() {
+    frame.current.measureInWindow((x, y) => setOpensUp(y > height / 2));
+    dropdown.current.open();
+  }
+
   return (
     <Field label={!hideLabel && label} hint={hint} error={error} style={style}>
-      <View>
+      <View ref={frame} collapsable={false}>
         <View style={styles.anchor}>
           <Dropdown
             ref={dropdown}
@@ -53,7 +62,9 @@ export default function Select({
             value={chosen}
             onChange={option => onChange(option.value)}
             mode={search ? 'modal' : 'default'}
+            dropdownPosition={opensUp && !search ? 'top' : 'auto'}
             autoScroll={false}
+            inverted={false}
             selectedTextProps={UNREAD}
             selectedTextStyle={styles.unseen}
             placeholderStyle={styles.unseen}
@@ -83,7 +94,7 @@ export default function Select({
         <Touchable
           aria-label={`${label}: ${shown}`}
           disabled={disabled}
-          onPress={() => dropdown.current.open()}
+          onPress={open}
           style={[fieldStyles.box, Boolean(error) && fieldStyles.invalid]}
         >
           <Text
