@@ -1,3 +1,11 @@
+import { useDraftQueue } from '../../hooks/useDrafts';
+import { useMe } from '../../hooks/useMe';
+import { usePlaceCurrency } from '../../hooks/usePlaceCurrency';
+
 export default function DraftPublisher() {
+  const me = useMe();
+  useDraftQueue(me?.id);
+  // Learnt now, so that the form knows it later with no signal.
+  usePlaceCurrency(me?.homeSpot);
   return null;
 }

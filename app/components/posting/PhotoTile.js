@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CachedImage } from '../../device/CachedImage';
+import { useDraftPhotoUri } from '../../hooks/useDraftPhotos';
+import { Badge, Icon, Text, Touchable } from '../shared';
+import useStyles from './PhotoField.styles';
+
+/** One photo of the form, with how its upload stands. */
+export default function PhotoTile({
+  photo,
+  number,
+  isUp,
+  progress,
+  error,
+  onRetry,
+  onRemove,
+  onMakeCover,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const uri = useDraftPhotoUri(photo);
+  const isCover = number === 1;
+  const percent = Math.round(progress * 100);
+  return (
+    <View style={styles.cell}>
+      <View style={styles.tile} testID={isUp ? 'photo-up' : 'photo-unsent'}>
+        <Touchable
+          aria-label={t(`post.photos.${isCover ? 'isCover' : 'makeCover'}`, {
+            number,
+          })}
+          onPress={onMakeCover}
+          style={styles.fill}
+        >
+          <CachedImage uri={uri} style={styles.picture} />
+        </Touchable>
+        {error && (
+          <Touchable
+            aria-label={t('post.photos.retryNamed', { number })}
+            onPress={onRetry}
+            style={[styles.fill, styles.failed]}
+          >
+            <Icon name="refresh" size={24} color="onFill" />
+            <Text variant="small" weight="700" color="onFill">
+              {t('post.photos.retry')}
+            </Text>
+          </Touchable>
+        )}
+        {progress !== undefined && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('post.photos.uploading', { number })}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={[styles.fill, styles.uploading]}
+          >
+            <View style={styles.track}>
+              <View style={[styles.bar, { width: `${percent}%` }]} />
+            </View>
+          </View>
+        )}
+        {isCover && !error && (
+          <Badge
+            label={t('post.photos.cover')}
+            tone="primary"
+            style={styles.cover}
+          />
+        )}
+        <Touchable
+          aria-label={t('post.photos.remove', { number })}
+          onPress={onRemove}
+          style={styles.remove}
+        >
+          <View style={styles.removeDisc}>
+            <Icon name="close" size={16} color="onFill" />
+          </View>
+        </Touchable>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { fillFromTitle } from '../../rules/draftTitle';
+import { draftProblems, hasContent } from '../../rules/draftValues';
+import { i18n } from '../config/i18n';
+import { draftById, setDraftEntry } from '../context/drafts';
+import { discardDraft, saveDraft } from '../service/drafts';
+
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+function resolver(values) {
+  const problems = Object.entries(draftProblems(values, i18n.t, Date.now));
+  return {
+    values: problems.length > 0 ? {} : values,
+    errors: Object.fromEntries(
+      problems.map(([name, message]) => [name, { type: 'rule', message }]),
+    ),
+  };
+}
+
+/**
+ * The form of one draft, which is saved at every change. `start` holds the values
+ * that it begins with when no draft is stored.
+ */
+export function useDraftForm({ id, listingId, start }) {
+  const [defaultValues] = useState(() => draftById(id)?.values ?? start);
+  const form = useForm({ defaultValues, resolver, shouldFocusError: false });
+  const values = form.watch();
+  const { errors, submitCount } = form.formState;
+  // The form changes its own object in place, and the store must not see that.
+  const snapshot = () => JSON.parse(JSON.stringify(form.getValues()));
+
+  useEffect(() => {
+    setDraftEntry('forms', id, 'editing');
+    return () => setDraftEntry('forms', id, undefined);
+  }, [id]);
+
+  const save = state => saveDraft({ id, listingId, values: snapshot(), state });
+
+  function apply(next) {
+    const before = snapshot();
+    const changed = Object.keys(next).filter(
+      name => !same(next[name], before[name]),
+    );
+    if (changed.length === 0) {
+      return;
+    }
+    changed.forEach(name => form.setValue(name, next[name]));
+    if (submitCount > 0) {
+      form.trigger();
+    }
+    const now = snapshot();
+    if (listingId ? same(now, start) : !hasContent(now)) {
+      discardDraft(id);
+    } else {
+      save();
+    }
+  }
+
+  return {
+    values,
+    problems: Object.fromEntries(
+      Object.entries(errors).map(([name, error]) => [name, error.message]),
+    ),
+    submitCount,
+    whenValid: action => form.handleSubmit(() => action())(),
+    save,
+    /**
+     * Sets fields as the poster's own entries, which the title then leaves alone.
+     * After a wait, pass a function of the values as they are by then.
+     */
+    change(update) {
+      const before = snapshot();
+      const changes = typeof update === 'function' ? update(before) : update;
+      const fromTitle = Object.fromEntries(
+        Object.entries(before.fromTitle).filter(([name]) => !(name in changes)),
+      );
+      const next = { ...before, ...changes, fromTitle };
+      const rereads = 'title' in changes || 'category' in changes;
+      apply(rereads ? fillFromTitle(next) : next);
+    },
+  };
+}

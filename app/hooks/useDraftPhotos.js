@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { unsentPaths } from '../../rules/draftValues';
+import { draftById, useDraftStore } from '../context/drafts';
+import { photoUri } from '../device/photos';
+import { uploadDraftPhoto } from '../service/draftPhotos';
+import { absoluteUrl } from '../service/http';
+import { useOnline } from './useOnline';
+
+// A failure shows on the photo's thumbnail.
+const upload = (id, path) => uploadDraftPhoto(id, path).catch(() => {});
+
+/** Uploads a draft's photos while the rest is filled in, and again when the signal returns. */
+export function useDraftUploads(id) {
+  const online = useOnline();
+  const keys = useDraftStore(state => state.drafts[id]?.keys);
+  const transfers = useDraftStore(state => state.transfers);
+  const photoCount = useDraftStore(
+    state => state.drafts[id]?.values.photos.length,
+  );
+
+  useEffect(() => {
+    if (online) {
+      const known = useDraftStore.getState().transfers;
+      unsentPaths(draftById(id))
+        .filter(path => (known[path]?.error?.code ?? 'offline') === 'offline')
+        .forEach(path => upload(id, path));
+    }
+  }, [id, online, photoCount]);
+
+  return {
+    retry: photo => upload(id, photo.path),
+    /** `{isUp}`, `{progress}` or `{error}`; none of them while it waits for a signal. */
+    stateOf: ({ key, path }) =>
+      key || keys?.[path] ? { isUp: true } : { ...transfers[path] },
+  };
+}
+
+/** Where to draw a draft's photo from, be it on the device or on the server. */
+export function useDraftPhotoUri({ path, thumbUrl }) {
+  const [uri, setUri] = useState();
+  useEffect(() => {
+    if (path) {
+      photoUri(path).then(setUri);
+    }
+  }, [path]);
+  return path ? uri : absoluteUrl(thumbUrl);
+}

@@ -1,0 +1,74 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { ownerMayEdit } from '../../rules/listingStates';
+import { api } from '../service/api';
+import { discardDraft, editDraftId } from '../service/drafts';
+import {
+  listingKey,
+  queryClient,
+  refreshListings,
+} from '../service/queryClient';
+import { usePagedList } from './usePagedList';
+
+export const useOwnListings = status =>
+  usePagedList({
+    queryKey: ['listings', 'own', status],
+    path: '/me/listings',
+    params: { status },
+    persist: status === 'active',
+  });
+
+/** `{counts, postsLeft, retryAt, activeLeft}`, or undefined until it has arrived. */
+export const useOwnSummary = () =>
+  useQuery({
+    queryKey: ['listings', 'own', 'summary'],
+    queryFn: ({ signal }) =>
+      api.get('/me/listings/summary', undefined, { signal }),
+    staleTime: 0,
+  }).data;
+
+/** A listing to edit: fresh from the server, or else as it was last seen. */
+export function useListingToEdit(id) {
+  const { data, error, refetch } = useQuery({
+    queryKey: ['listingToEdit', id],
+    queryFn: ({ signal }) => api.get(`/listings/${id}`, undefined, { signal }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const lastSeen =
+    error?.isRetryable && queryClient.getQueryData(listingKey(id));
+  return { listing: data ?? lastSeen, error, refetch };
+}
+
+/** Those who wrote about a listing. */
+export const useEnquirers = id =>
+  useQuery({
+    queryKey: ['enquirers', id],
+    queryFn: ({ signal }) =>
+      api.get(`/listings/${id}/enquirers`, undefined, { signal }),
+    gcTime: 0,
+  });
+
+/** Takes `{id, status, buyerId?}`. */
+export const useMoveListing = () =>
+  useMutation({
+    mutationFn: ({ id, ...move }) => api.patch(`/listings/${id}`, move),
+    onSuccess(listing) {
+      queryClient.setQueryData(listingKey(listing.id), known => ({
+        ...known,
+        ...listing,
+      }));
+      if (!ownerMayEdit(listing.status)) {
+        discardDraft(editDraftId(listing.id));
+      }
+    },
+    // A refusal too may mean that the listing is not as it was shown.
+    onSettled() {
+      refreshListings();
+    },
+  });
+
+export const useRenewAll = () =>
+  useMutation({
+    mutationFn: () => api.post('/me/listings/renew'),
+    onSuccess: refreshListings,
+  });
