@@ -7,10 +7,12 @@ import { countGearOf, listingsOfPerson } from '../listings/personListings.js';
 import ratingsRoutes from '../listings/ratingsRoutes.js';
 import savesRoutes from '../listings/savesRoutes.js';
 import blockRoutes from './blockRoutes.js';
+import directoryRoutes from './directoryRoutes.js';
 import followRoutes from './followRoutes.js';
 import { describePerson, openPerson } from './profile.js';
 
 export default async function peopleRoutes(app, { ctx }) {
+  app.register(directoryRoutes, { ctx });
   app.register(followRoutes, { ctx });
   app.register(blockRoutes, { ctx });
   app.register(savesRoutes, { ctx });

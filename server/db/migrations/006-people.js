@@ -57,5 +57,6 @@ export async function up(db) {
     .execute();
   await createIndex(db, 'users', ['home_lat', 'home_lng'])
     .where(sql.ref('kind'), '!=', 'rider')
+    .where(sql.ref('status'), '=', 'active')
     .execute();
 }
