@@ -1,1 +1,4 @@
-export const useProfileBadge = () => 0;
+import { useNewGearCount } from './useFollowing';
+
+/** The number on the Profile tab. */
+export const useProfileBadge = () => useNewGearCount();

@@ -1,3 +1,11 @@
-export default function PosterCard() {
-  return null;
+import FollowButton from './FollowButton';
+import PersonCard from './PersonCard';
+import Standing from './Standing';
+
+export default function PosterCard({ listing: { owner } }) {
+  return (
+    <PersonCard user={owner} action={<FollowButton user={owner} />}>
+      <Standing user={owner} />
+    </PersonCard>
+  );
 }

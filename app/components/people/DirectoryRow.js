@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CATEGORIES } from '../../../rules/gear/catalogue';
+import { isBusiness } from '../../../rules/schemas/account';
+import { GearIcon, Icon, RatingSummary, Text } from '../shared';
+import useStyles from './DirectoryRow.styles';
+import FollowButton from './FollowButton';
+import PersonCard from './PersonCard';
+import PlaceLine from './PlaceLine';
+
+function Offers({ user: { offers, wantedCount, activeCount } }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.offers}>
+      {CATEGORIES.filter(category => offers[category]).map(category => (
+        <View key={category} style={styles.offer}>
+          <GearIcon category={category} size={18} />
+          <Text variant="caption" color="text">
+            {t(`gear.count.${category}`, { count: offers[category] })}
+          </Text>
+        </View>
+      ))}
+      {wantedCount > 0 && (
+        <View style={styles.offer}>
+          <Icon name="search-outline" size={15} color="muted" />
+          <Text variant="caption" color="text">
+            {t('people.directory.wanted', { count: wantedCount })}
+          </Text>
+        </View>
+      )}
+      {activeCount === 0 && (
+        <Text variant="caption">{t('people.directory.nothingListed')}</Text>
+      )}
+    </View>
+  );
+}
+
+function DirectoryRow({ user }) {
+  const { t } = useTranslation();
+  return (
+    <PersonCard
+      user={user}
+      action={<FollowButton user={user} />}
+      footer={<Offers user={user} />}
+    >
+      <Text variant="caption">
+        <Text
+          variant="caption"
+          {...(isBusiness(user.kind) && { color: 'accent', weight: '600' })}
+        >
+          {t(`gear.kind.${user.kind}`)}
+        </Text>
+        {' · '}
+        <RatingSummary user={user} />
+      </Text>
+      <PlaceLine place={user.place} distanceKm={user.distanceKm} />
+    </PersonCard>
+  );
+}
+
+export default memo(DirectoryRow);

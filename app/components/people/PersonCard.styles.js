@@ -1,0 +1,19 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(({ colors, radius, shadow, space }) => ({
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+    ...shadow.card,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  person: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,7 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(({ space }) => ({
+  people: { gap: space.xs, padding: space.sm },
+  person: { width: 80, alignItems: 'center', gap: space.xs },
+  heading: { paddingHorizontal: space.md, paddingBottom: space.sm },
+}));

@@ -1,0 +1,26 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(({ colors, size, space }) => ({
+  band: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.content,
+    gap: 10,
+    padding: 14,
+  },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  texts: { flex: 1, gap: space.xxs },
+  counts: {
+    flexDirection: 'row',
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  count: { flex: 1, alignItems: 'center', minHeight: size.touch },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+}));

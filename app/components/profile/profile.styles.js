@@ -1,0 +1,20 @@
+import { themedStyles } from '../../context/theme';
+
+// What the screens of this folder lay out alike.
+export default themedStyles(({ size, space }) => ({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.content,
+    gap: 10,
+    paddingHorizontal: space.md,
+  },
+  sections: { paddingTop: space.sm, paddingBottom: space.xs },
+  spaced: { paddingTop: space.sm },
+  chips: { paddingBottom: space.xs },
+  headerButtons: { flexDirection: 'row' },
+  grow: { flexGrow: 1, paddingHorizontal: space.sm },
+  growingFrame: { flexGrow: 1 },
+  fill: { flex: 1 },
+  centred: { alignItems: 'center' },
+}));
