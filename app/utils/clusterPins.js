@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 
 const MAX_ZOOM = 17;
 const TILE = 512;
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 56;
 // A tapped cluster spreads over this many points, which the smallest phone has free.
 const SPREAD = 280;
 
@@ -26,7 +26,7 @@ function cameraFor({ west, south, east, north }) {
   return {
     lat,
     lng: (west + east) / 2,
-    zoom: Math.floor(Math.log2((360 * SPREAD) / TILE / degrees)),
+    zoom: Math.log2((360 * SPREAD) / TILE / degrees),
   };
 }
 
@@ -64,7 +64,9 @@ export function clusterPins(pins) {
   }
 
   return ({ west, south, east, north, zoom }) =>
-    index.getClusters([west, south, east, north], zoom).map(groupOf);
+    index
+      .getClusters([west, south, east, north], Math.round(zoom))
+      .map(groupOf);
 }
 
 /**
@@ -78,7 +80,7 @@ export function openGroup({ pins, splitZoom }, zoom) {
     return { bounds };
   }
   const fitted = cameraFor(bounds);
-  const closer = Math.max(fitted.zoom, splitZoom, Math.floor(zoom) + 1);
+  const closer = Math.max(fitted.zoom, splitZoom, zoom + 1);
   return {
     bounds,
     needsPins,

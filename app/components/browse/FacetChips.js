@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MAX_FILTER_VALUES } from '../../../rules/filters';
 import {
   facetHeading,
@@ -7,7 +8,8 @@ import {
   toggleValue,
   valueLabel,
 } from '../../utils/facets';
-import { Chip, ChipRow } from '../shared';
+import { Chip, ChipRow, Text } from '../shared';
+import ChoiceRow from './ChoiceRow';
 
 const SHOWN_WRAPPED = 12;
 
@@ -18,7 +20,7 @@ const SHOWN_WRAPPED = 12;
 export default function FacetChips({ name, filters, facets, onChange, wrap }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(!wrap);
-  const counts = facets && (facets[name] ?? {});
+  const counts = facets?.[name];
   const chosen = filters[name] ?? [];
   const values = facetValues(name, filters, counts);
   const shown = values.filter(
@@ -33,28 +35,35 @@ export default function FacetChips({ name, filters, facets, onChange, wrap }) {
     const selected = chosen.includes(value);
     const count = counts && (counts[value] ?? 0);
     const adds = count > 0 && chosen.length > 0 && !selected;
-    return (
-      <Chip
-        key={value}
-        label={valueLabel(name, value, t)}
-        count={adds ? `+${count}` : count}
-        selected={selected}
-        disabled={!selected && chosen.length >= MAX_FILTER_VALUES}
-        onPress={() => onChange(toggleValue(filters, name, value))}
-      />
-    );
+    return {
+      label: valueLabel(name, value, t),
+      count: adds ? `+${count}` : count,
+      selected,
+      disabled: !selected && chosen.length >= MAX_FILTER_VALUES,
+      onPress: () => onChange(toggleValue(filters, name, value)),
+    };
   }
 
+  const label = facetHeading(name, filters, t);
+  const chips = shown.map(chipFor);
+  if (!wrap) {
+    return <ChoiceRow label={label} chips={chips} />;
+  }
   return (
-    <ChipRow label={facetHeading(name, filters, t)} wrap={wrap}>
-      {shown.map(chipFor)}
-      {shown.length < values.length && (
-        <Chip
-          label={t('browse.facet.more')}
-          trailingIcon="chevron-down"
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-    </ChipRow>
+    <View role="group" aria-label={label}>
+      <Text variant="label">{label}</Text>
+      <ChipRow wrap>
+        {chips.map(chip => (
+          <Chip key={chip.label} {...chip} />
+        ))}
+        {shown.length < values.length && (
+          <Chip
+            label={t('browse.facet.more')}
+            trailingIcon="chevron-down"
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </ChipRow>
+    </View>
   );
 }

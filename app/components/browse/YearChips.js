@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { countFromYear, yearChoices } from '../../utils/facets';
-import { Chip, ChipRow } from '../shared';
+import ChoiceRow from './ChoiceRow';
 
 const YEARS = 7;
 
@@ -8,16 +8,14 @@ const YEARS = 7;
 export default function YearChips({ filters: { yearMin }, facets, onChange }) {
   const { t } = useTranslation();
   return (
-    <ChipRow label={t('gear.field.year')}>
-      {yearChoices(YEARS, yearMin).map(year => (
-        <Chip
-          key={year}
-          label={t('browse.facet.yearChip', { year })}
-          count={facets && countFromYear(facets.yearMin ?? {}, year)}
-          selected={year === yearMin}
-          onPress={() => onChange({ yearMin: year === yearMin ? null : year })}
-        />
-      ))}
-    </ChipRow>
+    <ChoiceRow
+      label={t('gear.field.year')}
+      chips={yearChoices(YEARS, yearMin).map(year => ({
+        label: t('browse.facet.yearChip', { year }),
+        count: facets && countFromYear(facets.yearMin, year),
+        selected: year === yearMin,
+        onPress: () => onChange({ yearMin: year === yearMin ? null : year }),
+      }))}
+    />
   );
 }

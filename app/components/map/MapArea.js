@@ -21,8 +21,9 @@ const WORLD = { lat: 25, lng: 0, radiusKm: 9000 };
 export default function MapArea({ layer, onLayerChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isDark } = useTheme();
-  const bottom = useBottomRoom();
+  const { isDark, space } = useTheme();
+  // The map ends at the tab bar, which would otherwise hide its makers' credit.
+  const marginBottom = useBottomRoom() - space.xl;
   const { place, radius } = useActivePlace();
   const filters = useFiltersStore(store => store.filters);
   const map = useRef(null);
@@ -38,9 +39,10 @@ export default function MapArea({ layer, onLayerChange }) {
     : WORLD;
   const groupsIn = useMemo(() => clusterPins(pins ?? []), [pins]);
   const groups = useMemo(() => (view ? groupsIn(view) : []), [groupsIn, view]);
-  // A pin that was sold or filtered out takes its card with it.
+  // A pin that left the view, joined a cluster or was sold takes its card with it.
   const chosenPin =
-    chosen?.layer === layer && pins?.find(pin => pin.id === chosen.id);
+    chosen?.layer === layer &&
+    groups.find(group => group.key === chosen.id)?.pins[0];
 
   const press = useCallback(
     group => {
@@ -68,7 +70,7 @@ export default function MapArea({ layer, onLayerChange }) {
   });
 
   return (
-    <View style={styles.area}>
+    <View style={[styles.area, { marginBottom }]}>
       <MapControls layer={layer} onLayerChange={onLayerChange} />
       <View style={styles.area}>
         <MapView
@@ -96,7 +98,7 @@ export default function MapArea({ layer, onLayerChange }) {
             />
           </View>
         )}
-        <View style={[styles.bottom, { bottom }]}>
+        <View style={styles.bottom}>
           {place && (
             <IconButton
               variant="floating"

@@ -8,7 +8,12 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => {
     alignItems: 'center',
     pointerEvents: 'box-none',
   };
-  const floating = { backgroundColor: colors.card, ...shadow.floating };
+  const floating = {
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+    ...shadow.floating,
+  };
   return {
     area: { flex: 1 },
     controls: {
@@ -24,9 +29,9 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => {
       paddingHorizontal: space.md,
     },
     top: { ...overlay, top: space.md },
-    bottom: { ...overlay, gap: space.sm },
+    bottom: { ...overlay, bottom: space.xxl, gap: space.sm },
     searchArea: { borderRadius: radius.round, ...shadow.floating },
-    locate: { alignSelf: 'flex-end' },
+    locate: { ...floating, alignSelf: 'flex-end' },
     status: {
       ...floating,
       flexDirection: 'row',

@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useFiltersStore } from '../../context/filtersStore';
+import { usePills } from '../../hooks/useFilterChoices';
 import { Chip } from '../shared';
 
-/** With `keepsCategory`, Filters offers another category but not "All gear". */
+/** Says how many filters apply. With `keepsCategory`, Filters offers another category but not "All gear". */
 export default function FiltersButton({ keepsCategory }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const filters = useFiltersStore(store => store.filters);
+  const active = usePills(filters).filter(
+    ({ name }) => !keepsCategory || name !== 'category',
+  );
   return (
     <Chip
       icon="options-outline"
       label={t('browse.filters.title')}
+      count={active.length || undefined}
       onPress={() =>
         navigation.navigate('Filters', keepsCategory && { from: 'category' })
       }
