@@ -44,7 +44,7 @@ test('check 6: a first message gives the seller a conversation about that listin
   await expectAccessible(anas);
 
   await row.click();
-  await button(anas, `Open listing: ${TITLE}`).waitFor();
+  await anas.getByRole('button', { name: `${TITLE} €600` }).waitFor();
   await send(anas, 'Yes, <b>it is</b>');
   await bubble(bens, 'Yes, <b>it is</b>').waitFor();
   await expectAccessible(bens);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { currentUserId } from '../context/session';
@@ -7,12 +7,22 @@ import { queryClient } from '../service/queryClient';
 import { chatKey, emptyThread, threadKey } from '../service/threads';
 import { usePagedList } from './usePagedList';
 
-export const useInbox = userId =>
-  usePagedList({
+export function useInbox(userId) {
+  // No event tells of a sale or a block, so coming back to the tab asks again.
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.invalidateQueries(
+        { queryKey: chatKey(userId, 'inbox') },
+        { cancelRefetch: false },
+      );
+    }, [userId]),
+  );
+  return usePagedList({
     queryKey: chatKey(userId, 'inbox'),
     path: '/conversations',
     persist: true,
   });
+}
 
 /** The listings that one can ask this person about. */
 export const useSubjects = userId =>
@@ -66,10 +76,4 @@ async function startConversation(subject) {
 
 /** A mutation that takes `{listingId}` or `{userId}` and gives the conversation. */
 export const useStartConversation = () =>
-  useMutation({
-    mutationFn: startConversation,
-    onSuccess() {
-      const queryKey = chatKey(currentUserId(), 'inbox');
-      queryClient.invalidateQueries({ queryKey });
-    },
-  });
+  useMutation({ mutationFn: startConversation });

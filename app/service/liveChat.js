@@ -57,6 +57,7 @@ export function startLiveChat(userId, onIncoming) {
       ['inbox', 'unread', 'thread'].forEach(part =>
         refresh(chatKey(userId, part)),
       );
+      refresh(['matches']);
     },
     onEvent(event, data) {
       if (event === 'message:new') {

@@ -34,6 +34,7 @@ async function startDevice(user) {
     ...require('../context/chat'),
     ...require('../device/photos'),
     ...require('./liveChat'),
+    ...require('./outboxStorage'),
     ...require('./queryClient'),
     ...require('./session'),
     ...require('./threads'),
@@ -210,6 +211,29 @@ test('a photo keeps its place between texts, and one that is gone fails alone', 
     { photoUrl: expect.any(String) },
     { text: 'B' },
   ]);
+});
+
+test('a photo whose upload the server has dropped is uploaded again', async () => {
+  const device = await startDevice(buyer);
+  phone.queuePickedPhotos(1);
+  const [photo] = await device.app.pickPhotos({ source: 'library' });
+  await device.app.currentOutbox().add(id, { photo, photoKey: 'dropped' });
+  await allSent(device);
+  expect(await stored()).toMatchObject([{ photoUrl: expect.any(String) }]);
+});
+
+test('a deleted account leaves no queued message or photo on the phone', async () => {
+  phone.setOnline(false);
+  const { app, quit } = await startDevice(buyer);
+  phone.queuePickedPhotos(1);
+  const [photo] = await app.pickPhotos({ source: 'library' });
+  await app.currentOutbox().add(id, { photo });
+  quit();
+  await app.discardOutboxOf(buyer.id);
+  expect(await app.outboxStorage(buyer.id).readAll()).toEqual([]);
+  await expect(
+    app.appendPhoto(new FormData(), 'file', photo.path),
+  ).rejects.toMatchObject({ code: 'unreadable' });
 });
 
 test('an outage and a limit are waited out, not shown as failures', async () => {

@@ -1,6 +1,5 @@
 import { v4 as uuid } from 'uuid';
 import { MINUTE } from '../../rules/limits';
-import { deletePhoto } from '../device/photos';
 import { backoff } from './backoff';
 import { outboxStorage } from './outboxStorage';
 import { uploadPhoto } from './uploadPhoto';
@@ -64,12 +63,8 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
       );
     });
 
-  async function remove(entry) {
-    await apply(() => storage.remove(entry).then(() => without(entry)));
-    if (entry.photo) {
-      await deletePhoto(entry.photo.path);
-    }
-  }
+  const remove = entry =>
+    apply(() => storage.remove(entry).then(() => without(entry)));
 
   /** Takes an entry one step further. Throws only what waiting may mend. */
   async function advance(entry) {

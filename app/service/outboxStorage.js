@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountKey } from '../context/persistedStore';
+import { deletePhoto } from '../device/photos';
 
 const FORMAT = 1;
 
@@ -23,6 +24,18 @@ export function outboxStorage(userId) {
         prefix + entry.clientId,
         JSON.stringify({ version: FORMAT, entry }),
       ),
-    remove: entry => AsyncStorage.removeItem(prefix + entry.clientId),
+    async remove({ clientId, photo }) {
+      await AsyncStorage.removeItem(prefix + clientId);
+      if (photo) {
+        // A file left behind must not keep its message in the queue.
+        await deletePhoto(photo.path).catch(console.warn);
+      }
+    },
   };
+}
+
+/** For an account that has been deleted. */
+export async function discardOutboxOf(userId) {
+  const storage = outboxStorage(userId);
+  await Promise.all((await storage.readAll()).map(storage.remove));
 }

@@ -75,6 +75,20 @@ test('every device of both people hears of a message and of its reading', async 
   }
 });
 
+test(
+  'a message and a sign-out reach sockets on another server of the same database',
+  { skip: !process.env.TEST_DATABASE_URL && 'needs PostgreSQL' },
+  async t => {
+    const second = await startServer({ ...server.env, PORT: '0' });
+    t.after(second.close);
+    const far = await connectSocket(second, ana);
+    const { message } = await write(bens, '語'.repeat(2000));
+    assert.deepEqual(await far.next('message:new'), message);
+    await ana.post('/auth/sign-out');
+    assert.equal(await far.closed, 4401);
+  },
+);
+
 test('a burst from both sides keeps each order and leaves no hole in seq', async () => {
   const bursts = await Promise.all(
     [anas, bens].map(socket => times(150, n => write(socket, `${n}`))),

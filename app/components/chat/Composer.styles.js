@@ -15,6 +15,7 @@ export default themedStyles(({ colors, radius, size, space, type }) => ({
     borderRadius: size.touch / 2,
     backgroundColor: colors.well,
     color: colors.text,
+    outlineColor: colors.accent,
     // A phone's field grows with its text by itself.
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },

@@ -13,22 +13,13 @@ export default function InboxRow({ conversation, unread, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { other, listing, lastMessageAt } = conversation;
-  const name = nameOf(t, other);
-  const subject = subjectOf(t, conversation);
-  const preview = previewOf(t, conversation);
   const when = isSameDay(lastMessageAt, Date.now())
     ? format.time(lastMessageAt)
     : dayLabel(t, format, lastMessageAt);
   const isUnread = unread > 0;
-  const news = isUnread ? [t('chat.inbox.unread', { count: unread })] : [];
 
   return (
-    <Touchable
-      testID="conversation-row"
-      aria-label={[name, subject, ...news, preview, when].join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable testID="conversation-row" onPress={onPress} style={styles.row}>
       {listing ? (
         <View>
           <ListingThumb listing={listing} size={PICTURE_SIZE} />
@@ -42,7 +33,7 @@ export default function InboxRow({ conversation, unread, onPress }) {
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text weight="700" numberOfLines={1} style={styles.grows}>
-            {name}
+            {nameOf(t, other)}
           </Text>
           <Text variant="small" color={isUnread ? 'accent' : 'muted'}>
             {when}
@@ -55,7 +46,7 @@ export default function InboxRow({ conversation, unread, onPress }) {
             numberOfLines={1}
             style={styles.grows}
           >
-            {subject}
+            {subjectOf(t, conversation)}
           </Text>
           <StatusBadge listing={listing} />
         </View>
@@ -67,9 +58,16 @@ export default function InboxRow({ conversation, unread, onPress }) {
             numberOfLines={1}
             style={styles.grows}
           >
-            {preview}
+            {previewOf(t, conversation)}
           </Text>
-          <Badge count={unread} />
+          {isUnread && (
+            <View
+              role="img"
+              aria-label={t('chat.inbox.unread', { count: unread })}
+            >
+              <Badge count={unread} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>

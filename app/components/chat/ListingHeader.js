@@ -27,7 +27,7 @@ export default function ListingHeader({ listing }) {
     <View style={styles.header}>{content}</View>
   ) : (
     <Touchable
-      aria-label={t('chat.thread.openListing', { title: listing.title })}
+      accessibilityHint={t('chat.thread.openListing')}
       onPress={() => navigation.navigate('Listing', { id: listing.id })}
       style={styles.header}
     >

@@ -17,7 +17,7 @@ function IncomingBanner({ conversation, dismiss }) {
   const open = useOpenConversation();
   const name = nameOf(t, conversation.other);
   const text = previewOf(t, conversation);
-  const label = t('chat.banner.open', { name, text });
+  const label = t('chat.banner.spoken', { name, text });
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
     const timer = setTimeout(dismiss, SHOWN_FOR_MS);
@@ -27,7 +27,7 @@ function IncomingBanner({ conversation, dismiss }) {
   return (
     <View role="status" style={[styles.banner, { marginTop: top }]}>
       <Touchable
-        aria-label={label}
+        testID="incoming-message"
         onPress={() => {
           dismiss();
           open(conversation);

@@ -16,6 +16,8 @@ export function previewOf(t, conversation) {
 const REASONS = {
   gone: 'chat.refusal.gone',
   forbidden: 'chat.refusal.gone',
+  // Text is checked before it is queued, so only a photo can be invalid.
+  validation: 'chat.photoProblem.unreadable',
   unreadable: 'chat.photoProblem.unreadable',
 };
 

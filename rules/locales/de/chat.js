@@ -25,7 +25,7 @@ export default {
   },
   thread: {
     more: 'Mehr',
-    openListing: 'Anzeige öffnen: {{title}}',
+    openListing: 'Öffnet die Anzeige',
     profile: 'Profil ansehen',
     reportLatest: 'Letzte Nachricht melden',
     reportHint: 'Halte eine Nachricht gedrückt, um genau diese zu melden.',
@@ -41,7 +41,7 @@ export default {
   },
   opener: {
     sell: 'Noch zu haben?',
-    wanted: 'Suchst du noch? Ich hätte vielleicht etwas.',
+    wanted: 'Suchst du noch?',
   },
   compose: {
     label: 'Nachricht schreiben',
@@ -70,7 +70,7 @@ export default {
   },
   banner: {
     dismiss: 'Ausblenden',
-    open: 'Neue Nachricht von {{name}}: {{text}}',
+    spoken: 'Neue Nachricht von {{name}}: {{text}}',
   },
   refusal: {
     yourself: 'Du kannst dir nicht selbst schreiben.',

@@ -24,7 +24,7 @@ export default {
   },
   thread: {
     more: 'More',
-    openListing: 'Open listing: {{title}}',
+    openListing: 'Opens the listing',
     profile: 'View profile',
     reportLatest: 'Report the last message',
     reportHint: 'Press and hold any message to report that one.',
@@ -40,7 +40,7 @@ export default {
   },
   opener: {
     sell: 'Still available?',
-    wanted: 'Still looking? I may have what you need.',
+    wanted: 'Still looking?',
   },
   compose: {
     label: 'Write a message',
@@ -68,7 +68,7 @@ export default {
   },
   banner: {
     dismiss: 'Dismiss',
-    open: 'New message from {{name}}: {{text}}',
+    spoken: 'New message from {{name}}: {{text}}',
   },
   refusal: {
     yourself: 'You cannot message yourself.',
