@@ -19,7 +19,7 @@ export function useMapPins(layer, bounds, { sort, ...filters }) {
             api.get('/listings/map', gearParams, { signal }),
         }
       : {
-          queryKey: ['people', 'map', bounds],
+          queryKey: ['listings', 'bases', bounds],
           queryFn: ({ signal }) =>
             api.get('/users/map', bounds, { signal }).then(withPins),
         };
@@ -28,6 +28,6 @@ export function useMapPins(layer, bounds, { sort, ...filters }) {
     enabled: Boolean(bounds),
     // The last pins stay up while new ones load, but not those of the other layer.
     placeholderData: (data, query) =>
-      query?.queryKey[0] === source.queryKey[0] ? data : undefined,
+      query?.queryKey[1] === source.queryKey[1] ? data : undefined,
   });
 }
