@@ -31,7 +31,8 @@ function acceptMessage(userId, message) {
     key,
     known => known && withMessages(known, [message]),
   );
-  if (!thread || hasGap(thread)) {
+  // The other's message often comes with news of the listing: sold, or a new price.
+  if (!thread || hasGap(thread) || message.senderId !== userId) {
     refresh(key);
   }
   refresh(chatKey(userId, 'inbox'));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
 import { useMarkRead, useThread } from '../../hooks/useThread';
 import RatePrompt from '../people/RatePrompt';
@@ -17,6 +18,7 @@ import {
 } from '../shared';
 import ChatSignInPrompt from './ChatSignInPrompt';
 import Composer from './Composer';
+import useStyles from './ConversationScreen.styles';
 import { nameOf, reasonOf } from './labels';
 import ListingHeader from './ListingHeader';
 import MessageList from './MessageList';
@@ -28,6 +30,7 @@ function openerOf({ conversation: { listing, lastSeq }, messages, unsent }) {
 }
 
 function Conversation({ userId, thread }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { conversation, messages } = thread;
@@ -85,7 +88,11 @@ function Conversation({ userId, thread }) {
       }
     >
       {listing && <ListingHeader listing={listing} />}
-      {listing && <RatePrompt listing={listing} other={other} />}
+      {listing && (
+        <View style={styles.strip}>
+          <RatePrompt listing={listing} other={other} />
+        </View>
+      )}
       <OfflineBanner text={t('chat.thread.offline')} />
       <MessageList
         ref={list}

@@ -42,7 +42,7 @@ export default function SubjectSheet({
         {listings.items.map(listing => (
           <Row
             key={listing.id}
-            left={<ListingThumb listing={listing} size={44} />}
+            left={<ListingThumb listing={listing} size={34} />}
             title={listing.title}
             subtitle={
               listing.price ? (

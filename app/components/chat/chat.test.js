@@ -187,6 +187,18 @@ test('a photo is shown before it is sent, and a denied camera is explained', asy
   expect((await ben.call('GET', photoUrl)).status).toBe(200);
 });
 
+test('a sale shows in the open thread with the next message, and asks for a rating', async () => {
+  const id = await bensQuestion();
+  await openThread(ben);
+  await ana.patch(`/listings/${listing.id}`, {
+    status: 'sold',
+    buyerId: ben.id,
+  });
+  await say(server, ana, id, 'It is yours');
+  await screen.findByRole('button', { name: 'Rate' });
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
+});
+
 test('holding a message reports it', async () => {
   await bensQuestion();
   await openThread(ana);
