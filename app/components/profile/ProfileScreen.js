@@ -47,6 +47,7 @@ function OwnProfile({ me }) {
   const header = (
     <>
       <ProfileSummary
+        withKind
         user={{ ...me, ...profile }}
         onFollowers={() => navigation.navigate('Followers')}
       >

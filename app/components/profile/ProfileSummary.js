@@ -23,7 +23,12 @@ function Count({ label, value, onPress }) {
 }
 
 /** The top of a profile. `children` are its buttons. */
-export default function ProfileSummary({ user, onFollowers, children }) {
+export default function ProfileSummary({
+  user,
+  withKind,
+  onFollowers,
+  children,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -36,7 +41,7 @@ export default function ProfileSummary({ user, onFollowers, children }) {
               {user.displayName}
             </Text>
             <PlaceLine place={user.homeSpot} distanceKm={user.distanceKm} />
-            <Standing long user={user} />
+            <Standing long={!withKind} user={user} />
           </View>
         </View>
         {Boolean(user.bio) && <Text selectable>{user.bio}</Text>}

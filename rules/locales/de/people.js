@@ -27,7 +27,7 @@ export default {
   call: 'Anrufen',
   website: 'Website',
   cannotOpen: 'Dieses Gerät kann {{target}} nicht öffnen.',
-  since: 'seit {{year}}',
+  since: 'seit\u00a0{{year}}',
   profile: {
     title: 'Profil',
     share: 'Profil teilen',

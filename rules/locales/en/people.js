@@ -27,7 +27,7 @@ export default {
   call: 'Call',
   website: 'Website',
   cannotOpen: 'This device cannot open {{target}}.',
-  since: 'since {{year}}',
+  since: 'since\u00a0{{year}}',
   profile: {
     title: 'Profile',
     share: 'Share profile',

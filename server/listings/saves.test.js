@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { after, before, beforeEach, test } from 'node:test';
+import { TARIFA } from '../testing/client.js';
+import { startServer } from '../testing/harness.js';
+
+let server;
+let ana;
+let ben;
+before(async () => {
+  server = await startServer({ MAX_POSTS_PER_DAY: '50' });
+});
+after(() => server.close());
+beforeEach(async () => {
+  ana = await server.signUp({ displayName: 'Ana', homeSpot: TARIFA });
+  ben = await server.signUp({ displayName: 'Ben' });
+});
+
+const codeOf = async (client, ...request) =>
+  (await client.call(...request)).body.code;
+
+test('parallel saves count once each, and are no edit', async () => {
+  const { id, updatedAt } = await ana.publish();
+  const cleo = await server.signUp();
+  server.clock.advance(1000);
+  const twice = send => Promise.all([ben, cleo, ben, cleo].map(send));
+  const stored = async () => {
+    const listing = await ana.get(`/listings/${id}`);
+    return [listing.saveCount, listing.updatedAt];
+  };
+  await twice(user => user.put(`/saves/${id}`));
+  assert.deepEqual(await stored(), [2, updatedAt]);
+  await twice(user => user.delete(`/saves/${id}`));
+  assert.deepEqual(await stored(), [0, updatedAt]);
+
+  await cleo.put(`/saves/${id}`);
+  await cleo.delete('/me');
+  assert.deepEqual(await stored(), [0, updatedAt]);
+  assert.equal(await codeOf(ana, 'PUT', `/saves/${id}`), 'forbidden');
+});
+
+test('a price drop is measured against the price when saved, across currencies', async () => {
+  const { id } = await ana.publish({ price: 60000 });
+  await ben.put(`/saves/${id}`);
+  const dropAfter = async changes => {
+    await ana.patch(`/listings/${id}`, changes);
+    await ben.put(`/saves/${id}`);
+    return (await ben.get('/me/saves')).items[0].priceDroppedFrom;
+  };
+  const saved = { price: 60000, currency: 'EUR' };
+  assert.equal(await dropAfter({ price: 70000 }), null);
+  assert.equal(await dropAfter({ price: 65000 }), null);
+  assert.deepEqual(await dropAfter({ price: 59900 }), saved);
+  assert.equal(await dropAfter({ price: 59000, currency: 'GBP' }), null);
+  assert.deepEqual(await dropAfter({ price: 90000, currency: 'DKK' }), saved);
+});
+
+test('saves page in full past what may not be seen, and keep what was sold', async () => {
+  const ids = [];
+  for (let index = 0; index < 25; index++) {
+    ids.unshift((await ana.publish()).id);
+    await ben.put(`/saves/${ids[0]}`);
+  }
+  const [paused, deleted, ...visible] = ids;
+  await ana.patch(`/listings/${paused}`, { status: 'paused' });
+  await ana.delete(`/listings/${deleted}`);
+  await ana.patch(`/listings/${visible[0]}`, { status: 'sold' });
+
+  const { items } = await ben.get('/me/saves');
+  assert.deepEqual([items.length, items[0].status], [20, 'sold']);
+  assert.deepEqual(
+    (await ben.getAll('/me/saves')).map(({ id }) => id),
+    visible,
+  );
+  assert.deepEqual(await ben.get('/me/saves/ids'), { ids: visible });
+  assert.equal(await codeOf(ben, 'PUT', `/saves/${paused}`), 'not_found');
+});
