@@ -23,7 +23,7 @@ const createStore = userId =>
     { name: accountKey(userId, 'searches'), skipHydration: false },
   );
 
-/** One account's last searches on this device, newest first: `{query, filters, currency, at}`. */
+/** One account's last searches on this device, newest first: `{query, filters, radius, currency, at}`. */
 export function recentSearchesOf(userId) {
   if (!stores.has(userId)) {
     stores.set(userId, createStore(userId));

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { convert } from '../../rules/money/convert';
 import { recentSearchesOf } from '../context/recentSearches';
 import { useSessionStore } from '../context/session';
+import { useActivePlace } from './useActivePlace';
 import { useFormat } from './useFormat';
 
 function useOwnStore() {
@@ -16,10 +17,11 @@ export function useRecentSearches() {
   const { currency: shown, rates } = useFormat();
   return {
     clear,
-    searches: searches.map(({ query, filters, currency }) => {
+    searches: searches.map(({ query, filters, radius, currency }) => {
       const inShown = minor => minor && convert(minor, currency, shown, rates);
       return {
         query,
+        radius,
         filters: {
           ...filters,
           priceMin: inShown(filters.priceMin),
@@ -34,10 +36,17 @@ export function useRecentSearches() {
 export function useRememberSearch(search) {
   const { remember } = useOwnStore();
   const { currency } = useFormat();
+  const { radius } = useActivePlace().area;
   useEffect(() => {
     const { q: query, ...filters } = search;
     if (query) {
-      remember({ query, filters, currency, at: new Date().toISOString() });
+      remember({
+        query,
+        filters,
+        radius,
+        currency,
+        at: new Date().toISOString(),
+      });
     }
-  }, [search, currency, remember]);
+  }, [search, radius, currency, remember]);
 }

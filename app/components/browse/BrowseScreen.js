@@ -23,20 +23,29 @@ import {
 import useStyles from './BrowseScreen.styles';
 
 const UNFILTERED = {};
-const TILE_WIDTH = 140;
+const TILE_WIDTH = 130;
+// On a narrower screen a long name has no room beside its icon.
+const ROOMY_WIDTH = 360;
 
 function CategoryTile({ category, count, isLoading, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { gearColors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < ROOMY_WIDTH * fontScale;
   const tint = { backgroundColor: `${gearColors[category]}1F` };
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, !isNarrow && styles.sideBySide]}
+    >
       <View style={[styles.emblem, tint]}>
-        <GearIcon category={category} size={32} />
+        <GearIcon category={category} size={30} />
       </View>
-      <View style={styles.texts}>
-        <Text weight="700">{t(`gear.categories.${category}`)}</Text>
+      <View style={!isNarrow && styles.texts}>
+        <Text variant="label" weight="700">
+          {t(`gear.categories.${category}`)}
+        </Text>
         {isLoading && <Skeleton width="60%" height={18} />}
         {count !== undefined && (
           <Text variant="caption">{countText(UNFILTERED, count, t)}</Text>

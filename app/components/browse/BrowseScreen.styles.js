@@ -2,17 +2,16 @@ import { themedStyles } from '../../context/theme';
 
 export default themedStyles(({ colors, radius, shadow, space }) => ({
   tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm + space.xxs,
+    gap: space.sm,
     padding: space.sm + space.xxs,
     borderRadius: radius.md,
     backgroundColor: colors.card,
     ...shadow.card,
   },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   emblem: {
-    width: 52,
-    height: 52,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

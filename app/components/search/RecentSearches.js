@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocationStore } from '../../context/location';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
 import { pillsOf } from '../../utils/facets';
@@ -16,6 +17,14 @@ export default function RecentSearches({ onChoose }) {
   const { searches, clear } = useRecentSearches();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? searches : searches.slice(0, SHOWN_AT_FIRST);
+  const setRadius = useLocationStore(store => store.setRadius);
+  const describe = (filters, radius) =>
+    [
+      ...pillsOf(filters, { t, format }).map(pill => pill.label),
+      radius && format.radius(radius),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   if (searches.length === 0) {
     return null;
   }
@@ -38,15 +47,18 @@ export default function RecentSearches({ onChoose }) {
         />
       </View>
       <RowGroup>
-        {shown.map(({ query, filters }) => (
+        {shown.map(({ query, filters, radius }) => (
           <Row
             key={query}
             left={<Icon name="time-outline" color="muted" />}
             title={query}
-            subtitle={pillsOf(filters, { t, format })
-              .map(pill => pill.label)
-              .join(' · ')}
-            onPress={() => onChoose({ ...filters, q: query })}
+            subtitle={describe(filters, radius)}
+            onPress={() => {
+              if (radius) {
+                setRadius(radius);
+              }
+              onChoose({ ...filters, q: query });
+            }}
           />
         ))}
         {shown.length < searches.length && (

@@ -54,8 +54,9 @@ test('recent searches keep their filters over a restart, for their own account o
   await expectCards(3);
   expect(screen.queryByText('Recent searches')).toBeNull();
 
-  await launchApp({ user: ana, link: '/search' });
-  fireEvent.press(await screen.findByText('Up to £500'));
+  await launchApp({ user: ana, place: TARIFA, radius: 10, link: '/search' });
+  fireEvent.press(await screen.findByText('Up to £500 · 50 km'));
+  await screen.findByRole('button', { name: /Change place.*50 km/ });
   await expectCards(1);
   expect(screen.getByText('Duotone Evo 10')).toBeOnTheScreen();
 });
