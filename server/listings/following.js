@@ -8,7 +8,9 @@ import { inState } from './visibility.js';
 // A block ends follows, so none needs looking up here.
 const followedGear = (ctx, userId) =>
   followsBy(ctx, userId)
-    .innerJoin('listings', 'listings.owner_id', 'follows.followee_id')
+    // A cross join makes SQLite start from the follows, not from all listings.
+    .crossJoin('listings')
+    .whereRef('listings.owner_id', '=', 'follows.followee_id')
     .where(inState(ctx, 'active'));
 
 export const countNewGear = (ctx, userId) =>

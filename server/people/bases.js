@@ -5,7 +5,6 @@ import { idsHiddenFrom } from './blocks.js';
 export const MAX_MAPPED_BASES = 300;
 
 const RADIANS = Math.PI / 180;
-export const WHOLE_WORLD = { west: -180, south: -90, east: 180, north: 90 };
 
 /** Bounds that hold a circle. */
 export function boundsAround({ lat, lng }, radiusKm) {
@@ -13,7 +12,7 @@ export function boundsAround({ lat, lng }, radiusKm) {
   const south = lat - angle / RADIANS;
   const north = lat + angle / RADIANS;
   if (south <= -90 || north >= 90) {
-    return { ...WHOLE_WORLD, south, north };
+    return { west: -180, south, east: 180, north };
   }
   const reach = Math.asin(Math.sin(angle) / Math.cos(lat * RADIANS)) / RADIANS;
   return {
@@ -24,13 +23,17 @@ export function boundsAround({ lat, lng }, radiusKm) {
   };
 }
 
-/** A query on the active schools and shops whose base is in the bounds. */
-export const basesIn = ({ db }, { west, south, east, north }, kinds) =>
+/** A query on the active schools and shops that have a base. */
+export const bases = ({ db }, kinds) =>
   db
     .selectFrom('users')
-    // Spelled out, so that the partial index applies.
+    // Spelled out, so that the partial indexes apply.
     .where(sql`kind != 'rider' and status = 'active'`)
     .where('kind', 'in', kinds)
+    .where('home_lng', 'is not', null);
+
+export const basesIn = (ctx, { west, south, east, north }, kinds) =>
+  bases(ctx, kinds)
     .where(is => is.between('home_lat', south, north))
     .where(is =>
       is[west <= east ? 'and' : 'or']([
@@ -46,7 +49,8 @@ export async function mappedBases(ctx, viewerId, { kind, ...bounds }) {
     .select(['id', 'display_name', 'kind', 'home_lat', 'home_lng'])
     .where('display_name', 'is not', null)
     .$if(hiddenIds.length > 0, all => all.where('id', 'not in', hiddenIds))
-    .orderBy('id')
+    // The plus keeps the database on the index of places.
+    .orderBy(sql`+id`)
     .limit(MAX_MAPPED_BASES + 1)
     .execute();
   return {

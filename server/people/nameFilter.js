@@ -1,28 +1,59 @@
 import { sql } from 'kysely';
 import { foldedWords } from '../../rules/text.js';
 
+const BATCH_SIZE = 500;
+/** Up to this many namesakes are looked up one by one; more are found by place. */
+const FEW = 1000;
+
+/** Folds the names of those added or renamed since the last search. */
+async function foldNewNames({ db }) {
+  for (;;) {
+    const users = await db
+      .selectFrom('folded_names')
+      .select(['user_id as id', 'unfolded as typed'])
+      .where('unfolded', 'is not', null)
+      .limit(BATCH_SIZE)
+      .execute();
+    if (users.length === 0) {
+      return;
+    }
+    const rows = users.map(
+      ({ id, typed }) =>
+        sql`(cast(${id} as bigint), ${typed}, ${foldedWords(typed).join(' ')})`,
+    );
+    // Someone renamed meanwhile is left for the next round.
+    await sql`with fresh (id, typed, folded) as (values ${sql.join(rows)})
+      update folded_names set name = folded, unfolded = null
+      from fresh where user_id = fresh.id and unfolded = typed`.execute(db);
+  }
+}
+
 /**
- * A name search that ignores case, accents and punctuation. Neither database
- * folds accents, so `narrow` leaves the names beyond ASCII to `accepts`.
+ * A name search that ignores case, accents and punctuation. `narrow(query, idColumn)`
+ * keeps the people who match; `fewIds` lists them, if they are few.
  */
-export function nameFilter(q = '') {
+export async function nameFilter(ctx, q = '') {
   const words = [...new Set(foldedWords(q))];
-  const found = words.map(word => sql`lower(display_name) like ${`%${word}%`}`);
+  if (words.length === 0) {
+    return { narrow: query => query };
+  }
+  await foldNewNames(ctx);
+  const matching = ctx.db
+    .selectFrom('folded_names')
+    .select('user_id')
+    .where(is => is.and(words.map(word => is('name', 'like', `%${word}%`))));
+  const rows = await matching.limit(FEW + 1).execute();
+  if (rows.length > FEW) {
+    return {
+      narrow: (query, idColumn) =>
+        query.where(is =>
+          is.exists(matching.whereRef('user_id', '=', idColumn)),
+        ),
+    };
+  }
+  const fewIds = rows.map(row => row.user_id);
   return {
-    isSet: words.length > 0,
-    narrow: query =>
-      words.length === 0
-        ? query
-        : query.where(
-            sql`(octet_length(display_name) > length(display_name)
-              or (${sql.join(found, sql` and `)}))`,
-          ),
-    accepts({ display_name }) {
-      if (words.length === 0) {
-        return true;
-      }
-      const name = foldedWords(display_name).join(' ');
-      return words.every(word => name.includes(word));
-    },
+    fewIds,
+    narrow: (query, idColumn) => query.where(idColumn, 'in', fewIds),
   };
 }

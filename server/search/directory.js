@@ -1,17 +1,11 @@
 import { sql } from 'kysely';
-import {
-  DEFAULT_RADIUS_KM,
-  EARTH_RADIUS_KM,
-  haversineKm,
-  toUnitVector,
-  wholeKm,
-} from '../../rules/geo.js';
+import { DEFAULT_RADIUS_KM, haversineKm, wholeKm } from '../../rules/geo.js';
 import { PAGE_SIZE } from '../../rules/limits.js';
-import { homeSpotOf } from '../accounts/users.js';
 import { cutPage, readCursor } from '../db/paging.js';
-import { basesIn, boundsAround, WHOLE_WORLD } from '../people/bases.js';
+import { bases, basesIn, boundsAround } from '../people/bases.js';
 import { idsHiddenFrom } from '../people/blocks.js';
 import { nameFilter } from '../people/nameFilter.js';
+import { kmAt, vectorOf } from './grid.js';
 import { activeWithin } from './within.js';
 
 // A person's position in the list is [whole km, group, id]. It holds no exact
@@ -23,93 +17,109 @@ const compare = (a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2];
 
 const FIRST_STEP_KM = 1;
 const WIDENING = 3;
-const WORLD_BATCH = 200;
+
+const BASE_COLUMNS = ['id', 'home_lat as lat', 'home_lng as lng'];
+
+/** The position of each person by their nearest `{id, lat, lng}` row in the circle. */
+function positionsOf(rows, group, centre, radiusKm) {
+  const nearest = new Map();
+  for (const row of rows) {
+    const km = haversineKm(centre, row);
+    if (km <= (nearest.get(row.id) ?? radiusKm)) {
+      nearest.set(row.id, km);
+    }
+  }
+  return [...nearest].map(([id, km]) => [wholeKm(km), group, id]);
+}
 
 async function businessesWithin(ctx, { centre, kinds, name }, radiusKm) {
   const rows = await name
-    .narrow(basesIn(ctx, boundsAround(centre, radiusKm), kinds))
-    .select(['id', 'display_name', 'home_name', 'home_lat', 'home_lng'])
+    .narrow(basesIn(ctx, boundsAround(centre, radiusKm), kinds), 'users.id')
+    .select(BASE_COLUMNS)
     .execute();
-  return rows.filter(name.accepts).flatMap(row => {
-    const km = haversineKm(centre, homeSpotOf(row));
-    return km <= radiusKm ? [[wholeKm(km), BUSINESS, row.id]] : [];
-  });
+  return positionsOf(rows, BUSINESS, centre, radiusKm);
 }
 
-async function ridersWithin(ctx, { centre, kinds, name }, radiusKm) {
-  if (!kinds.includes('rider')) {
-    return [];
-  }
-  const { x, y, z } = toUnitVector(centre);
-  const nearest = activeWithin(ctx, centre, radiusKm, { sellerKind: ['rider'] })
+async function ridersWithin(ctx, { centre, name }, radiusKm) {
+  const { x, y, z } = vectorOf(centre);
+  const rows = await name
+    .narrow(
+      activeWithin(ctx, centre, radiusKm, { sellerKind: ['rider'] }),
+      's.owner_id',
+    )
     .select('owner_id')
-    .select(sql`max(x * ${x} + y * ${y} + z * ${z})`.as('cosine'))
-    .groupBy('owner_id');
-  const query = name.isSet
-    ? name
-        .narrow(ctx.db.selectFrom(nearest.as('nearest')))
-        .innerJoin('users', 'users.id', 'owner_id')
-        .select(['owner_id', 'cosine', 'display_name'])
-    : nearest;
-  return (await query.execute()).filter(name.accepts).map(row => {
-    const km = EARTH_RADIUS_KM * Math.acos(Math.min(1, row.cosine));
-    return [wholeKm(km), RIDER, row.owner_id];
-  });
+    .select(sql`max(x * ${x} + y * ${y} + z * ${z})`.as('closeness'))
+    .groupBy('owner_id')
+    .execute();
+  return rows.map(row => [wholeKm(kmAt(row.closeness)), RIDER, row.owner_id]);
+}
+
+const activeRiders = ({ db }) =>
+  db
+    .selectFrom('users')
+    .where('kind', '=', 'rider')
+    .where('users.status', '=', 'active');
+
+const isTheirActiveListing = ({ clock }) =>
+  sql`listings.owner_id = users.id and listings.status = 'active'
+    and listings.expires_at > ${clock.now()}`;
+
+async function namedRidersWithin(ctx, { centre, name }, radiusKm) {
+  const rows = await name
+    .narrow(activeRiders(ctx), 'users.id')
+    .crossJoin('listings')
+    .where(isTheirActiveListing(ctx))
+    .select(['users.id', 'lat', 'lng'])
+    .execute();
+  return positionsOf(rows, RIDER, centre, radiusKm);
 }
 
 /** Widens the circle until it holds a page, so that a dense area is never scanned whole. */
 async function positionsNear(ctx, search, radius) {
-  const [lastKm] = search.after;
-  for (let step = FIRST_STEP_KM; ; step *= WIDENING) {
+  const { after, kinds, name, isWanted } = search;
+  // A rare name would never fill a page, so its few bearers are looked up at once.
+  const [firstStep, findRiders] = name.fewIds
+    ? [radius, namedRidersWithin]
+    : [FIRST_STEP_KM, ridersWithin];
+  for (let step = firstStep; ; step *= WIDENING) {
     // Half a kilometre more takes in everyone who rounds to the last whole one.
-    const wholeKms = Math.max(0, lastKm) + step;
-    const reach = Math.min(radius, wholeKms + 0.5);
+    const reach = Math.min(radius, Math.max(0, after[0]) + step + 0.5);
     const positions = [
       ...(await businessesWithin(ctx, search, reach)),
-      ...(await ridersWithin(ctx, search, reach)),
-    ].filter(search.isWanted);
+      ...(kinds.includes('rider') ? await findRiders(ctx, search, reach) : []),
+    ].filter(isWanted);
     if (positions.length > PAGE_SIZE || reach === radius) {
       return positions.sort(compare);
     }
   }
 }
 
-const ridersAnywhere = ({ db, clock }) =>
-  db
-    .selectFrom('users')
-    .where('kind', '=', 'rider')
-    .where('status', '=', 'active')
-    .where(is =>
-      is.exists(
-        is
-          .selectFrom('listings')
-          .select('listings.id')
-          .whereRef('owner_id', '=', 'users.id')
-          .where('listings.status', '=', 'active')
-          .where('expires_at', '>', clock.now()),
-      ),
-    );
-
 /** With no centre: schools and shops, then riders. */
-async function positionsAnywhere(ctx, { kinds, name, after, isWanted }) {
+async function positionsAnywhere(ctx, search) {
+  const { kinds, name, after, hiddenIds, isWanted } = search;
+  const listing = ctx.db
+    .selectFrom('listings')
+    .select('listings.id')
+    .where(isTheirActiveListing(ctx));
   const groups = [
-    basesIn(ctx, WHOLE_WORLD, kinds),
-    kinds.includes('rider') && ridersAnywhere(ctx),
+    bases(ctx, kinds),
+    kinds.includes('rider') &&
+      activeRiders(ctx).where(is => is.exists(listing)),
   ];
   const positions = [];
-  let [, group, lastId] = after;
-  while (groups[group] && positions.length <= PAGE_SIZE) {
+  for (
+    let group = after[1];
+    groups[group] && positions.length <= PAGE_SIZE;
+    group++
+  ) {
     const rows = await name
-      .narrow(groups[group])
-      .select(['id', 'display_name'])
-      .where('id', '>', lastId)
+      .narrow(groups[group], 'users.id')
+      .select('id')
+      .where('id', '>', group === after[1] ? after[2] : 0)
       .orderBy('id')
-      .limit(WORLD_BATCH)
+      .limit(PAGE_SIZE + 1 + hiddenIds.size)
       .execute();
-    const found = rows.filter(name.accepts).map(row => [0, group, row.id]);
-    positions.push(...found.filter(isWanted));
-    [group, lastId] =
-      rows.length < WORLD_BATCH ? [group + 1, 0] : [group, rows.at(-1).id];
+    positions.push(...rows.map(row => [0, group, row.id]).filter(isWanted));
   }
   return positions;
 }
@@ -123,12 +133,17 @@ export async function findPeople(ctx, viewerId, query) {
   const centre = lat === undefined ? null : { lat, lng };
   const scope = centre ? 'peopleNear' : 'peopleAnywhere';
   const after = cursor ? readCursor(ctx, scope, cursor) : START;
+  const name = await nameFilter(ctx, q);
+  if (name.fewIds?.length === 0) {
+    return { entries: [], nextCursor: null };
+  }
   const hiddenIds = new Set(await idsHiddenFrom(ctx, viewerId));
   const search = {
     centre,
     kinds: kind,
-    name: nameFilter(q),
+    name,
     after,
+    hiddenIds,
     isWanted: position =>
       compare(position, after) > 0 && !hiddenIds.has(position[2]),
   };

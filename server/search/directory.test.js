@@ -73,6 +73,29 @@ test('a name is found whatever its case, accents or word order', async () => {
   }
 });
 
+test('a new name is found at once, also among a thousand namesakes', async () => {
+  const centre = spot(25, -45);
+  const rider = await server.signUp({ displayName: 'Before' });
+  await rider.publish({ location: away(centre, 20) });
+  await school('Müller Kites', away(centre, 30));
+  await school('Other Kites', centre);
+  assert.deepEqual(await namesOf(around(centre, { q: 'before' })), ['Before']);
+  await rider.patch('/me', { displayName: 'Jan Müller' });
+  assert.deepEqual(await namesOf(around(centre, { q: 'before' })), []);
+
+  const expected = ['Jan Müller', 'Müller Kites'];
+  assert.deepEqual(await namesOf(around(centre, { q: 'muller' })), expected);
+  const namesakes = Array.from({ length: 1001 }, (_, index) => ({
+    id: index + 1,
+    auth_id: `namesake ${index}`,
+    display_name: 'Müller',
+    created_at: 0,
+  }));
+  await server.ctx.db.insertInto('users').values(namesakes).execute();
+  assert.deepEqual(await namesOf(around(centre, { q: 'muller' })), expected);
+  assert.deepEqual((await namesOf({ q: 'muller' })).sort(), expected);
+});
+
 test('pages agree with brute force across the antimeridian and at a pole', async () => {
   const centres = [spot(-17, 179.99), spot(89.9, 0)];
   const people = [];

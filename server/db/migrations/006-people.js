@@ -5,6 +5,41 @@ import {
   referenceTo,
   required,
 } from '../columns.js';
+import { isPostgres } from '../connect.js';
+
+// Neither database can fold accents. So a trigger notes each new name as
+// `unfolded`, and people/nameFilter.js folds it before the next search.
+async function createFoldedNames(db) {
+  await db.schema
+    .createTable('folded_names')
+    .addColumn('user_id', isPostgres(db) ? 'bigint' : 'integer', column =>
+      column.primaryKey(),
+    )
+    .addColumn('name', 'text')
+    .addColumn('unfolded', 'text')
+    .execute();
+  await createIndex(db, 'folded_names', ['user_id'])
+    .where(sql.ref('unfolded'), 'is not', null)
+    .execute();
+
+  const note = `insert into folded_names (user_id, unfolded) values (new.id, new.display_name)
+    on conflict (user_id) do update set name = null, unfolded = new.display_name;`;
+  const statements = isPostgres(db)
+    ? [
+        `create function note_new_name() returns trigger language plpgsql
+          as $$ begin ${note} return null; end $$`,
+        `create trigger users_named after insert or update of display_name on users
+          for each row execute function note_new_name()`,
+      ]
+    : [
+        `create trigger users_added after insert on users begin ${note} end`,
+        `create trigger users_renamed after update of display_name on users
+          begin ${note} end`,
+      ];
+  for (const statement of statements) {
+    await sql.raw(statement).execute(db);
+  }
+}
 
 export async function up(db) {
   await db.schema
@@ -52,11 +87,24 @@ export async function up(db) {
     .execute();
   await createIndex(db, 'ratings', ['rated_id', 'created_at']).execute();
 
+  // Without it, SQLite finds a person's active gear by walking everyone's.
+  await createIndex(db, 'listings', [
+    'owner_id',
+    'status',
+    'expires_at',
+  ]).execute();
   await createIndex(db, 'listings', ['buyer_id'])
     .where('buyer_id', 'is not', null)
     .execute();
-  await createIndex(db, 'users', ['home_lat', 'home_lng'])
-    .where(sql.ref('kind'), '!=', 'rider')
-    .where(sql.ref('status'), '=', 'active')
-    .execute();
+  for (const columns of [
+    ['id'],
+    ['home_lat', 'home_lng', 'kind', 'status', 'display_name'],
+  ]) {
+    await createIndex(db, 'users', columns)
+      .where(sql.ref('kind'), '!=', 'rider')
+      .where(sql.ref('status'), '=', 'active')
+      .execute();
+  }
+
+  await createFoldedNames(db);
 }
