@@ -147,6 +147,14 @@ test('a visitor follows through sign-in, and is later shown what is new', async 
   const shops = await app.open({ user: shop, place, path: 'profile' });
   await shops.getByRole('button', { name: /1\s*Followers/ }).click();
   await button(shops, 'Follow Cleo').waitFor();
+  await button(shops, 'Back').click();
+  await choose(shops, 'Following');
+  await button(shops, 'Find people').click();
+  await field(shops, 'Search by name').waitFor();
+  await shops.getByRole('tab', { name: 'Profile' }).click();
+  await choose(shops, 'Saved');
+  await button(shops, 'Find gear').click();
+  await button(shops, 'People').waitFor();
 });
 
 test('Save shows at once, rolls back when refused, and marks a drop in price', async () => {

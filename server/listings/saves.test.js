@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
+import { MAX_SAVES } from '../../rules/schemas/people.js';
 import { TARIFA } from '../testing/client.js';
 import { startServer } from '../testing/harness.js';
 
@@ -73,4 +74,34 @@ test('saves page in full past what may not be seen, and keep what was sold', asy
   );
   assert.deepEqual(await ben.get('/me/saves/ids'), { ids: visible });
   assert.equal(await codeOf(ben, 'PUT', `/saves/${paused}`), 'not_found');
+});
+
+test(`saves stop at ${MAX_SAVES}, and a deleted listing frees its place`, async () => {
+  const { db } = server.ctx;
+  const [first, second] = [await ana.publish(), await ana.publish()];
+  const { id, ...row } = await db
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', Number(first.id))
+    .executeTakeFirst();
+  const copies = await db
+    .insertInto('listings')
+    .values(Array(MAX_SAVES - 1).fill(row))
+    .returning('id as listing_id')
+    .execute();
+  const save = {
+    user_id: Number(ben.id),
+    saved_currency: 'EUR',
+    created_at: 0,
+  };
+  await db
+    .insertInto('saves')
+    .values(copies.map(copy => ({ ...save, ...copy })))
+    .execute();
+
+  await ben.put(`/saves/${first.id}`);
+  await ben.put(`/saves/${first.id}`);
+  assert.equal(await codeOf(ben, 'PUT', `/saves/${second.id}`), 'limit');
+  await ana.delete(`/listings/${first.id}`);
+  await ben.put(`/saves/${second.id}`);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { MAX_BLOCKS, MAX_FOLLOWS } from '../../rules/schemas/people.js';
-import { findOrCreateUser } from '../accounts/users.js';
+import { findOrCreateUser, updateUser } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
 import { TARIFA } from '../testing/client.js';
 import { startServer } from '../testing/harness.js';
@@ -75,6 +75,15 @@ test('a deleted account is not found, and no longer follows', async () => {
   }
   assert.equal(await codeOf(ben, 'PUT', `/follows/${ana.id}`), 'not_found');
   assert.equal((await ben.get(`/users/${ben.id}`)).followerCount, 0);
+});
+
+test('a suspended account is left out of profiles and follows', async () => {
+  await ana.publish();
+  await ben.put(`/follows/${ana.id}`);
+  await updateUser(server.ctx, Number(ana.id), { status: 'suspended' });
+  assert.equal(await codeOf(ben, 'GET', `/users/${ana.id}`), 'not_found');
+  assert.deepEqual(await idsAt(ben, '/me/follows'), []);
+  assert.deepEqual(await idsAt(ben, '/me/follows/listings'), []);
 });
 
 test('parallel follows make one, which both sides see', async () => {
