@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFiltersStore } from '../../context/filtersStore';
 import { useActivePlace } from '../../hooks/useActivePlace';
 import { useFacets, useListings } from '../../hooks/useListingSearch';
-import { useKeepNearMeFresh } from '../../hooks/usePosition';
 import {
   Header,
   ListingGrid,
@@ -31,7 +30,6 @@ export default function FeedScreen() {
   const counts = useFacets(filters, 'total', { placeholderData: undefined });
   const grid = useRef(null);
   useScrollToTop(grid);
-  useKeepNearMeFresh();
   useEffect(() => {
     grid.current?.scrollToOffset({ offset: 0, animated: false });
   }, [area]);

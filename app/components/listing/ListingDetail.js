@@ -54,7 +54,7 @@ export default function ListingDetail({ listing }) {
             <View style={styles.message}>
               <MessageButton listing={listing} />
             </View>
-            <CallButton listing={listing} userId={listing.ownerId} />
+            <CallButton userId={listing.ownerId} />
           </View>
         )
       }
@@ -104,8 +104,7 @@ export default function ListingDetail({ listing }) {
       </ScrollView>
       <ReportSheet
         visible={reporting}
-        targetType="listing"
-        targetId={listing.id}
+        target={{ type: 'listing', id: listing.id }}
         onClose={() => setReporting(false)}
       />
     </Screen>

@@ -10,6 +10,7 @@ import { onAccountChange, useSessionStore } from '../../context/session';
 import { useTheme } from '../../context/theme';
 import { useKeepLanguage } from '../../hooks/useAccount';
 import { useKeepMeFresh, useMe } from '../../hooks/useMe';
+import { useKeepNearMeFresh } from '../../hooks/usePosition';
 import LiveConnection from '../chat/LiveConnection';
 import DraftPublisher from '../posting/DraftPublisher';
 import ConsentPrompt from '../settings/ConsentPrompt';
@@ -48,6 +49,7 @@ export default function Navigation() {
   const navigation = useNavigationContainerRef();
   const me = useMe();
   useKeepMeFresh();
+  useKeepNearMeFresh();
   useKeepLanguage();
   useResetOnSignOut(navigation);
   return (
