@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from '../service/api';
-import { listingKey } from '../service/queryClient';
+import { listingKey, queryClient } from '../service/queryClient';
 import { useActivePlace } from './useActivePlace';
 
 /** One listing, with its distance from the active place. */
@@ -17,5 +18,14 @@ export function useListing(id) {
   });
   // A refusal outranks what the card knew; an outage does not.
   const isGone = Boolean(error) && !error.isRetryable;
+  useEffect(() => {
+    if (isGone) {
+      // The list that led here still shows its card.
+      queryClient.invalidateQueries({
+        queryKey: ['listings'],
+        predicate: ({ queryKey }) => queryKey[1] !== 'detail',
+      });
+    }
+  }, [isGone]);
   return { listing: isGone ? undefined : data, isGone, error, retry: refetch };
 }
