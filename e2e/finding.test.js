@@ -169,3 +169,30 @@ test('a Feed that fails to load offers a retry', async () => {
   await button(page, 'Try again').click();
   await heading(page, 'No gear here yet').waitFor();
 });
+
+test('a visitor who chooses Home spot signs in and gets it', async () => {
+  const { email } = await app.server.signUp({ homeSpot: PERTH });
+  const page = await app.open();
+  await openPicker(page);
+  await button(page, /^Home spot, Sign in/).click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await button(page, 'Send code').click();
+  await page.getByLabel('Six-digit code').fill('000000');
+  await button(page, 'Change place: Perth').waitFor();
+});
+
+test('an empty Feed starts a Wanted listing with its category and place', async () => {
+  const user = await app.server.signUp({ homeSpot: TARIFA });
+  const page = await app.open({ user, place: PERTH, radius: 25 });
+  await page.getByRole('checkbox', { name: 'Wings' }).click();
+  await button(page, 'Post a Wanted listing').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Any light one');
+  await button(page, 'Publish').click();
+  await heading(page, 'Any light one').waitFor();
+  const [{ type, category, radius, location }] =
+    await user.getAll('/me/listings');
+  assert.deepEqual(
+    [type, category, radius, location.name],
+    ['wanted', 'wing', 25, 'Perth'],
+  );
+});

@@ -16,7 +16,13 @@ export default function Headline({ listing }) {
     format.timeAgo(listing.publishedAt),
   ];
   const title = (
-    <Text role="heading" aria-level={1} variant="title" selectable>
+    <Text
+      role="heading"
+      aria-level={1}
+      variant="title"
+      selectable
+      style={styles.shrinking}
+    >
       {listing.title}
     </Text>
   );
@@ -25,7 +31,11 @@ export default function Headline({ listing }) {
       <View style={styles.top}>
         <View style={styles.lead}>
           {listing.price ? (
-            <Price listing={listing} variant="display" />
+            <Price
+              listing={listing}
+              variant="display"
+              style={styles.shrinking}
+            />
           ) : (
             title
           )}

@@ -16,6 +16,7 @@ export default themedStyles(({ colors, radius, space }) => ({
     alignItems: 'center',
     columnGap: 10,
   },
+  shrinking: { flexShrink: 1 },
   negotiable: {
     paddingHorizontal: space.md,
     paddingVertical: 5,

@@ -5,6 +5,9 @@ import useStyles from './Segmented.styles';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// More than these fit a small phone only with less padding.
+const ROOMY_OPTIONS = 4;
+
 export default function Segmented({ label, options, value, onChange, style }) {
   const styles = useStyles();
   return (
@@ -20,7 +23,13 @@ export default function Segmented({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, chosen && styles.chosen]}>
+            <View
+              style={[
+                styles.segment,
+                options.length > ROOMY_OPTIONS && styles.tight,
+                chosen && styles.chosen,
+              ]}
+            >
               <Text
                 variant="label"
                 weight={chosen ? '700' : '500'}

@@ -27,6 +27,7 @@ export default themedStyles(({ colors, isDark, radius, size, space }) => ({
     paddingHorizontal: 10,
     borderRadius: radius.md - 3,
   },
+  tight: { paddingHorizontal: space.xxs },
   label: { flexShrink: 1 },
   chosen: { backgroundColor: isDark ? colors.fieldLine : colors.card },
 }));

@@ -1,5 +1,5 @@
 export default {
-  searchHint: 'Zum Beispiel „evo 9m“',
+  searchHint: 'z. B. „evo 9m“',
   browse: 'Stöbern',
   people: 'Leute',
   all: 'Alle',
@@ -14,7 +14,7 @@ export default {
   listings_other: '{{count}} Anzeigen',
   bySizeAndBrand: '{{category}} nach Größe und Marke',
   byTypeAndBrand: '{{category}} nach Art und Marke',
-  demo: 'Erfundene Demodaten',
+  demo: 'Nur Demodaten',
   notRefreshed:
     'Das Aktualisieren hat nicht geklappt. Du siehst den letzten Stand.',
   welcome: {
