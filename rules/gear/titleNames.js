@@ -30,7 +30,8 @@ for (const entry of MODELS) {
   ]);
 }
 
-const KINDS_BY_KEY = new Map(
+/** `{category, subtype?}` under the key of each word for a kind of gear. */
+export const KINDS_BY_KEY = new Map(
   CATEGORIES.flatMap(category =>
     Object.entries(CATALOGUE[category].titleWords).flatMap(([subtype, words]) =>
       words

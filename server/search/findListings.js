@@ -1,0 +1,90 @@
+import { LISTING_LIFETIME, HOUR, PAGE_SIZE } from '../../rules/limits.js';
+import { piece, runStatement, trusted } from '../db/statement.js';
+import { areaOf, circle, closenessTo } from './area.js';
+import { cursorAt, positionOf } from './cursors.js';
+import { kmAt, vectorOf } from './grid.js';
+import { fromWhere, select } from './selection.js';
+
+const FIRST_SPAN = 6 * HOUR;
+const FIRST_KM = 2;
+
+/** The first `limit` rows of `{key, id}` by `key`, after a position. */
+function firstRows(ctx, { key, isUpward, after, limit }, source) {
+  const [direction, beyond] = isUpward ? ['asc', '>'] : ['desc', '<'];
+  const later = after
+    ? piece`and (${key}, s.id) ${trusted(beyond)} (${after.key}, ${after.id})`
+    : trusted('');
+  return runStatement(
+    ctx,
+    piece`select ${key} as key, s.id ${source} ${later}
+      order by ${trusted(`1 ${direction}, 2 ${direction} limit ${limit}`)}`,
+  );
+}
+
+// Text that is common is cheaper to check on the listings than to look up.
+const leadIfRare = selection =>
+  selection.lead?.isCommon ? { ...selection, lead: undefined } : selection;
+
+/** Reads ever longer spans of time, each before the last, until they fill a page. */
+async function byNewest(ctx, selection, area, page) {
+  const order = { ...page, key: trusted('s.published_at') };
+  const start = page.after?.key ?? ctx.clock.now();
+  const { lead } = selection;
+  const time = trusted(lead ? 'w.published_at' : 's.published_at');
+  const rows = [];
+  let until = page.after?.key ?? Number.MAX_SAFE_INTEGER;
+  let span = lead && !lead.isCommon ? Infinity : FIRST_SPAN;
+  while (rows.length < page.limit && until > 0) {
+    const since = span < LISTING_LIFETIME ? Math.round(start - span) : 0;
+    const window = piece`${time} between ${since} and ${until}`;
+    const source = lead
+      ? fromWhere({ ...selection, lead: { ...lead, window } }, area)
+      : fromWhere(selection, area, window);
+    rows.push(...(await firstRows(ctx, order, source)));
+    until = since - 1;
+    span *= (2 * page.limit) / (rows.length + 1);
+  }
+  return rows;
+}
+
+const byPrice = (ctx, selection, area, page) =>
+  firstRows(
+    ctx,
+    { ...page, key: trusted('s.price'), isUpward: true },
+    fromWhere(selection, area),
+  );
+
+/** Reads ever wider circles until one holds a page. */
+export async function byDistance(ctx, selection, area, page, centre) {
+  const order = { ...page, key: closenessTo(vectorOf(centre)) };
+  const nearby = leadIfRare(selection);
+  const start = page.after ? kmAt(page.after.key) : 0;
+  for (let more = FIRST_KM; !nearby.lead && start + more < area.km; more *= 4) {
+    const inner = circle(centre, start + more);
+    const source = fromWhere(nearby, inner, ...area.conditions);
+    const rows = await firstRows(ctx, order, source);
+    if (rows.length === page.limit || inner.km === Infinity) {
+      return rows;
+    }
+  }
+  return firstRows(ctx, order, fromWhere(selection, area));
+}
+
+const FINDERS = { newest: byNewest, price: byPrice, distance: byDistance };
+
+/** One page of `{ids, nextCursor}` for a query as `listQuery` gives it. */
+export async function findListingIds(ctx, query, viewerId) {
+  const { sort = 'newest', cursor } = query;
+  const after = cursor ? positionOf(ctx, sort, cursor) : undefined;
+  const area = areaOf(query);
+  const selection = await select(ctx, query, viewerId, area);
+  const page = { after, limit: PAGE_SIZE + 1 };
+  const rows = selection.isEmpty
+    ? []
+    : await FINDERS[sort](ctx, selection, area, page, query);
+  return {
+    ids: rows.slice(0, PAGE_SIZE).map(row => row.id),
+    nextCursor:
+      rows.length > PAGE_SIZE ? cursorAt(ctx, sort, rows[PAGE_SIZE - 1]) : null,
+  };
+}

@@ -1,0 +1,131 @@
+import {
+  DEFAULT_RADIUS_KM,
+  MAX_RADIUS_KM,
+  RADII_KM,
+  haversineKm,
+  wholeKm,
+} from '../../rules/geo.js';
+import { joined, piece, runStatement, trusted } from '../db/statement.js';
+import { circle, EVERYWHERE, isWithin } from './area.js';
+import { byDistance } from './findListings.js';
+import { vectorOf } from './grid.js';
+import { countIn, fromWhere, select } from './selection.js';
+
+const NEAREST_PLACES = 3;
+const BUSIEST_PLACES = 15;
+const BUSIEST_CELLS = 300;
+const NAME_SAMPLE = 50;
+// Leaves room for the kilometre between a public point and the exact one.
+const FURTHEST_NAMESAKE_KM = DEFAULT_RADIUS_KM - 2;
+
+async function countByRadius(ctx, selection, area) {
+  const counts = RADII_KM.map(
+    km =>
+      piece`count(*) filter (where ${isWithin(area.vector, km)}) as "${trusted(km)}"`,
+  );
+  const [row] = await runStatement(
+    ctx,
+    piece`select ${joined(counts, ', ')} ${fromWhere(selection, area)}`,
+  );
+  return row;
+}
+
+async function publicPointOf(ctx, id) {
+  const [point] = await runStatement(
+    ctx,
+    piece`select public_lat as lat, public_lng as lng from listings where id = ${id}`,
+  );
+  return point;
+}
+
+/** The place to offer for a public point, with what choosing it would show. */
+async function placeAt(ctx, selection, point) {
+  const { name, region, country, countryCode, ...named } =
+    ctx.gazetteer.nearest(point);
+  const { lat, lng } =
+    haversineKm(named, point) <= FURTHEST_NAMESAKE_KM ? named : point;
+  const area = circle({ lat, lng }, DEFAULT_RADIUS_KM);
+  const count = await countIn(ctx, selection, area);
+  return { name, region, country, countryCode, lat, lng, count };
+}
+
+/** Each next place is that of the nearest listing which the places so far would not show. */
+async function nearestPlaces(ctx, selection, centre) {
+  const places = [];
+  while (places.length < NEAREST_PLACES) {
+    const conditions = places.map(
+      place => piece`not ${isWithin(vectorOf(place), DEFAULT_RADIUS_KM)}`,
+    );
+    const elsewhere = { ...EVERYWHERE, conditions };
+    const [next] = await byDistance(
+      ctx,
+      selection,
+      elsewhere,
+      { limit: 1 },
+      centre,
+    );
+    if (!next) {
+      break;
+    }
+    const place = await placeAt(
+      ctx,
+      selection,
+      await publicPointOf(ctx, next.id),
+    );
+    places.push({ ...place, distanceKm: wholeKm(haversineKm(centre, place)) });
+  }
+  return places.sort((a, b) => a.distanceKm - b.distanceKm);
+}
+
+/** The public point of a listing around `point` whose place is the one named most often there. */
+async function heartOf(ctx, selection, point) {
+  const [heart] = await runStatement(
+    ctx,
+    piece`select min(id) as id from listings where id in (
+        select s.id ${fromWhere(selection, circle(point, DEFAULT_RADIUS_KM / 2))}
+        order by s.published_at desc, s.id desc limit ${trusted(NAME_SAMPLE)}
+      ) group by place_name order by count(*) desc, 1 limit 1`,
+  );
+  return heart ? publicPointOf(ctx, heart.id) : point;
+}
+
+async function busiestPlaces(ctx, selection) {
+  const cells = await runStatement(
+    ctx,
+    piece`select min(s.id) as id ${fromWhere(selection, EVERYWHERE)}
+      group by s.cell order by count(*) desc, 1 limit ${trusted(BUSIEST_CELLS)}`,
+  );
+  const places = [];
+  const isNew = point =>
+    places.every(place => haversineKm(place, point) > DEFAULT_RADIUS_KM);
+  for (const { id } of cells) {
+    const point = await publicPointOf(ctx, id);
+    if (isNew(point)) {
+      const place = await placeAt(
+        ctx,
+        selection,
+        await heartOf(ctx, selection, point),
+      );
+      if (isNew(place) && places.push(place) === BUSIEST_PLACES) {
+        break;
+      }
+    }
+  }
+  return places.sort((a, b) => b.count - a.count);
+}
+
+/** The ways out of a dead end: wider radii and, if all are empty, other places. */
+export async function findNearby(ctx, query, viewerId) {
+  if (query.lat === undefined) {
+    const selection = await select(ctx, query, viewerId, EVERYWHERE);
+    return { byRadius: {}, places: await busiestPlaces(ctx, selection) };
+  }
+  const area = circle(query, MAX_RADIUS_KM);
+  const selection = await select(ctx, query, viewerId, area);
+  const byRadius = await countByRadius(ctx, selection, area);
+  const isDeadEnd = byRadius[MAX_RADIUS_KM] === 0;
+  return {
+    byRadius,
+    places: isDeadEnd ? await nearestPlaces(ctx, selection, query) : [],
+  };
+}

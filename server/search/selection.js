@@ -1,0 +1,68 @@
+import {
+  inList,
+  joined,
+  piece,
+  runStatement,
+  trusted,
+} from '../db/statement.js';
+import { idsHiddenFrom } from '../people/blocks.js';
+import { inCellsOf } from './area.js';
+import { filterConditions, isUnexpired } from './conditions.js';
+import { matchText, inRegionsOf } from './matchText.js';
+
+const NOTHING = trusted('1 = 0');
+
+/**
+ * What a viewer asks for, wherever it is: `{filters, conditions, lead}`. Pages,
+ * counts and the map all start here, so they agree. `lead` holds the rarest words
+ * of the text in `area`, by which listings can be looked up.
+ */
+export async function select(ctx, query, viewerId, area) {
+  const hiddenIds = await idsHiddenFrom(ctx, viewerId);
+  const ownerIds = query.exceptOwnerId
+    ? [...hiddenIds, query.exceptOwnerId]
+    : hiddenIds;
+  const conditions = [isUnexpired(ctx)];
+  if (ownerIds.length > 0) {
+    conditions.push(piece`not s.owner_id ${inList(ownerIds)}`);
+  }
+  const text = query.q ? await matchText(ctx, query.q, area) : undefined;
+  if (text === null) {
+    conditions.push(NOTHING);
+  }
+  return {
+    filters: filterConditions(ctx, query),
+    conditions: text ? conditions.concat(text.conditions) : conditions,
+    lead: text?.lead,
+    isEmpty: text === null,
+  };
+}
+
+/** The `from … where …` of a selection in an area, with the listings as `s`. */
+export function fromWhere({ filters, conditions, lead }, area, ...more) {
+  const all = joined(
+    [
+      ...filters.map(filter => filter.condition),
+      ...area.conditions,
+      ...more,
+      ...conditions,
+    ],
+    ' and ',
+  );
+  if (!lead) {
+    return piece`from search_listings s where ${inCellsOf(area)} and ${all}`;
+  }
+  return piece`from (
+      select distinct w.id from search_words w
+      where w.word ${inList(lead.words)} and ${inRegionsOf(area)}
+        and ${lead.window ?? trusted('1 = 1')}
+    ) found cross join search_listings s where s.id = found.id and ${all}`;
+}
+
+export async function countIn(ctx, selection, area) {
+  const [{ total }] = await runStatement(
+    ctx,
+    piece`select count(*) as total ${fromWhere(selection, area)}`,
+  );
+  return total;
+}
