@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '../../rules/limits.js';
+import { piece, runStatement } from '../db/statement.js';
 import { inTransaction, lockRow } from '../db/transaction.js';
 import { announce } from '../live/hub.js';
 import { Refusal } from '../refusal.js';
@@ -56,14 +57,14 @@ export async function refreshSession(ctx, refreshToken) {
 /** The live session `{id, user_id}` that an access token names, if any. */
 export async function sessionOf(ctx, accessToken) {
   const sessionId = await ctx.accessTokens.sessionIdOf(accessToken);
-  return (
-    sessionId &&
-    ctx.db
-      .selectFrom('sessions')
-      .select(['id', 'user_id'])
-      .where('id', '=', sessionId)
-      .executeTakeFirst()
+  if (!sessionId) {
+    return undefined;
+  }
+  const [session] = await runStatement(
+    ctx,
+    piece`select id, user_id from sessions where id = ${sessionId}`,
   );
+  return session;
 }
 
 const endSessionsWhere = (ctx, ...condition) =>

@@ -11,6 +11,9 @@ import {
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
+const MAPPED_BYTES = 2 ** 31;
+const KEPT_LOG_BYTES = 2 ** 26;
+
 export const sqliteFileIn = dataDir => join(dataDir, 'kitegear.sqlite');
 
 // SQLite can roll back a half-done migration, though Kysely assumes it cannot.
@@ -31,6 +34,9 @@ function sqliteDialect(dataDir) {
   // In WAL mode, only FULL syncs every commit.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma(`mmap_size = ${MAPPED_BYTES}`);
+  // A rebuild of the search tables would otherwise leave a log as large as they are.
+  database.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
   const statements = new LRUCache({
     max: 500,
     memoMethod: text => database.prepare(text),

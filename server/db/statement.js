@@ -46,9 +46,22 @@ export const joined = (pieces, separator) =>
   );
 
 const MARKS = /in \?\?|\?/g;
+// PostgreSQL keeps a named statement for as long as its connection lives.
+const MOST_NAMED = 200;
 
-const dialect = ({ list, value, encodeList }) => ({
+const names = new Map();
+
+/** What the pg driver takes in place of a text, so that it is parsed and planned once. */
+function named(text) {
+  if (!names.has(text) && names.size < MOST_NAMED) {
+    names.set(text, `statement_${names.size}`);
+  }
+  return { text, name: names.get(text) };
+}
+
+const dialect = ({ list, value, encodeList, prepared }) => ({
   list,
+  prepared,
   encode: each => (Array.isArray(each) ? encodeList(each) : each),
   texts: new LRUCache({
     max: 500,
@@ -66,20 +79,22 @@ const SQLITE = dialect({
   value: () => '?',
   list: ['in (select value from json_each(', '))'],
   encodeList: JSON.stringify,
+  prepared: text => text,
 });
 const POSTGRES = dialect({
   value: number => `$${number}`,
   list: ['= any(', ')'],
   encodeList: values => values,
+  prepared: named,
 });
 
 const dialectOf = db => (isPostgres(db) ? POSTGRES : SQLITE);
 
 /** Runs a piece on the context's connection or transaction, and returns its rows. */
 export async function runStatement({ db }, { text, values }) {
-  const { texts, encode } = dialectOf(db);
+  const { texts, encode, prepared } = dialectOf(db);
   const { rows } = await db.getExecutor().executeQuery({
-    sql: texts.memo(text),
+    sql: prepared(texts.memo(text)),
     parameters: values.map(encode),
   });
   return rows;

@@ -1,8 +1,10 @@
 import { haversineKm, wholeKm } from '../../rules/geo.js';
 import { statusAt } from '../../rules/listingStates.js';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/presentUser.js';
-import { isoTime } from '../db/values.js';
-import { presentPhoto } from '../media/uploads.js';
+import { inList, piece, runStatement, trusted } from '../db/statement.js';
+import { cardOf } from '../search/card.js';
+
+export { postedFieldsOf } from '../search/card.js';
 
 /** Starts a query for the rows that `presentListing` takes. */
 export const selectListings = ({ db }) =>
@@ -12,53 +14,22 @@ export const selectListings = ({ db }) =>
     .selectAll('listings')
     .select(PERSON_COLUMNS);
 
-/** The fields that a poster fills in, as `listingSchema` names them. */
-export const postedFieldsOf = row => ({
-  type: row.type,
-  category: row.category,
-  subtype: row.subtype,
-  title: row.title,
-  description: row.description,
-  price: row.price,
-  currency: row.currency,
-  negotiable: Boolean(row.negotiable),
-  brand: row.brand,
-  model: row.model,
-  size: row.size,
-  year: row.year,
-  condition: row.condition,
-  facts: JSON.parse(row.facts),
-  photos: JSON.parse(row.photos),
-  radius: row.radius,
-  location: { name: row.place_name, lat: row.lat, lng: row.lng },
+/** The fields that depend on the time, the viewer or other people. */
+const liveFieldsOf = (ctx, row, centre) => ({
+  status: statusAt(row.status, row.expires_at, ctx.clock.now()),
+  saveCount: row.save_count,
+  owner: presentPerson(row),
+  distanceKm:
+    centre?.lat === undefined ? undefined : wholeKm(haversineKm(centre, row)),
 });
 
 /** A listing as clients get it. Only its owner gets the exact point. */
 export function presentListing(ctx, row, { viewerId, centre } = {}) {
-  const { photos, location, ...fields } = postedFieldsOf(row);
-  const isOwner = viewerId === row.owner_id;
-  return {
-    id: String(row.id),
-    ownerId: String(row.owner_id),
-    ...fields,
-    photos: photos.map((photo, order) => ({ ...presentPhoto(photo), order })),
-    location: {
-      ...(isOwner ? location : { name: location.name }),
-      publicLat: row.public_lat,
-      publicLng: row.public_lng,
-    },
-    status: statusAt(row.status, row.expires_at, ctx.clock.now()),
-    createdAt: isoTime(row.created_at),
-    updatedAt: isoTime(row.updated_at),
-    publishedAt: isoTime(row.published_at),
-    expiresAt: isoTime(row.expires_at),
-    saveCount: row.save_count,
-    owner: presentPerson(row),
-    distanceKm:
-      centre?.lat === undefined
-        ? undefined
-        : wholeKm(haversineKm(centre, location)),
-  };
+  const card = cardOf(row);
+  if (viewerId === row.owner_id) {
+    Object.assign(card.location, { lat: row.lat, lng: row.lng });
+  }
+  return { ...card, ...liveFieldsOf(ctx, row, centre) };
 }
 
 /** A page from `pageNewestFirst` as the list that clients get. */
@@ -66,3 +37,28 @@ export const presentListingPage = (ctx, { rows, nextCursor }, view) => ({
   items: rows.map(row => presentListing(ctx, row, view)),
   nextCursor,
 });
+
+const SELECT_CARDS =
+  trusted(`select listings.id, search_cards.card, listings.status,
+    listings.expires_at, listings.save_count, listings.lat, listings.lng, ${PERSON_COLUMNS.join(', ')}
+  from search_cards
+  join listings on listings.id = search_cards.id
+  join users on users.id = listings.owner_id`);
+
+/** The JSON of that same list for a page of search results, made from their stored cards. */
+export async function cardPageText(ctx, { ids, nextCursor }, centre) {
+  const rows =
+    ids.length === 0
+      ? []
+      : await runStatement(
+          ctx,
+          piece`${SELECT_CARDS} where search_cards.id ${inList(ids)}`,
+        );
+  const items = [];
+  for (const row of rows) {
+    const live = JSON.stringify(liveFieldsOf(ctx, row, centre));
+    items[ids.indexOf(row.id)] = `${row.card.slice(0, -1)},${live.slice(1)}`;
+  }
+  // One that was withdrawn since the search leaves a gap.
+  return `{"items":[${items.filter(Boolean).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

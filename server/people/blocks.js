@@ -1,4 +1,5 @@
 import { MAX_BLOCKS } from '../../rules/schemas/people.js';
+import { piece, runStatement } from '../db/statement.js';
 import { found, Refusal } from '../refusal.js';
 import { lockPair } from './pair.js';
 import { personPage } from './personPage.js';
@@ -13,21 +14,15 @@ export async function idsBlockedBy({ db }, userId) {
 }
 
 /** Everyone whom the viewer blocks or is blocked by. A visitor (null) has nobody. */
-export async function idsHiddenFrom({ db }, viewerId) {
+export async function idsHiddenFrom(ctx, viewerId) {
   if (!viewerId) {
     return [];
   }
-  const rows = await db
-    .selectFrom('blocks')
-    .select('blocked_id as id')
-    .where('blocker_id', '=', viewerId)
-    .union(
-      db
-        .selectFrom('blocks')
-        .select('blocker_id as id')
-        .where('blocked_id', '=', viewerId),
-    )
-    .execute();
+  const rows = await runStatement(
+    ctx,
+    piece`select blocked_id as id from blocks where blocker_id = ${viewerId}
+      union select blocker_id from blocks where blocked_id = ${viewerId}`,
+  );
   return rows.map(row => row.id);
 }
 

@@ -3,9 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { CHOICES } from '../../rules/filters.js';
 import { BRANDS, RENAMES } from '../../rules/gear/brands.js';
 import { CATALOGUE } from '../../rules/gear/catalogue.js';
+import { presentPhoto } from '../media/uploads.js';
 
 // The code that decides what a search row holds. Hashing it spares a version number that someone must remember.
 const SOURCES = [
+  './card.js',
   './grid.js',
   './searchRow.js',
   './traits.js',
@@ -24,6 +26,15 @@ export async function fingerprintOf(rates) {
   const sources = await Promise.all(
     SOURCES.map(path => readFile(new URL(path, import.meta.url), 'utf8')),
   );
-  const inputs = [rates.perEuro, CHOICES, CATALOGUE, BRANDS, RENAMES, sources];
+  const photo = presentPhoto({ key: 'any' });
+  const inputs = [
+    rates.perEuro,
+    photo,
+    CHOICES,
+    CATALOGUE,
+    BRANDS,
+    RENAMES,
+    sources,
+  ];
   return createHash('sha256').update(JSON.stringify(inputs)).digest('hex');
 }

@@ -41,10 +41,8 @@ const clusterPin = tile => ({
   },
 });
 
-/** One pin for each listing in view or, where they are too many, for each tile. Only public points count. */
-export async function findPins(ctx, query, viewerId) {
-  const area = box(query);
-  const source = fromWhere(await select(ctx, query, viewerId, area), area);
+/** One pin for each listing of `source` or, where they are too many, for each tile of the view. */
+export async function pinsOf(ctx, source, view) {
   const few = await runStatement(
     ctx,
     piece`select s.id ${source} limit ${trusted(MOST_SINGLE_PINS + 1)}`,
@@ -55,7 +53,7 @@ export async function findPins(ctx, query, viewerId) {
       few.map(row => row.id),
     );
   }
-  const bits = tileBitsFor(query);
+  const bits = tileBitsFor(view);
   const tiles = await runStatement(
     ctx,
     piece`select count(*) as count, min(s.id) as id,
@@ -70,4 +68,11 @@ export async function findPins(ctx, query, viewerId) {
     ...tiles.filter(tile => tile.count > 1).map(clusterPin),
     ...(await singlePins(ctx, alone)),
   ];
+}
+
+/** The pins in a view. Only public points count. */
+export async function findPins(ctx, query, viewerId) {
+  const area = box(query);
+  const selection = await select(ctx, query, viewerId, area);
+  return pinsOf(ctx, fromWhere(selection, area), query);
 }

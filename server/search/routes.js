@@ -4,10 +4,7 @@ import {
   listQuery,
   mapQuery,
 } from '../../rules/filters.js';
-import {
-  presentListingPage,
-  selectListings,
-} from '../listings/presentListing.js';
+import { cardPageText } from '../listings/presentListing.js';
 import { countFacets } from './facets.js';
 import { findListingIds } from './findListings.js';
 import { findPins } from './mapPins.js';
@@ -22,13 +19,11 @@ export default async function searchRoutes(app, { ctx }) {
   app.get(
     '/listings',
     forAnyone('Search active listings', listQuery),
-    async ({ query, userId }) => {
-      const { ids, nextCursor } = await findListingIds(ctx, query, userId);
-      const rows = await selectListings(ctx)
-        .where('listings.id', 'in', [0, ...ids])
-        .execute();
-      rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-      return presentListingPage(ctx, { rows, nextCursor }, { centre: query });
+    async ({ query, userId }, reply) => {
+      const page = await findListingIds(ctx, query, userId);
+      const text = await cardPageText(ctx, page, query);
+      reply.type('application/json; charset=utf-8');
+      return text;
     },
   );
 

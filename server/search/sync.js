@@ -1,22 +1,13 @@
 import { isPostgres } from '../db/connect.js';
 import { readFact, settleFact, writeFact } from '../db/facts.js';
-import { inList, piece, runStatement } from '../db/statement.js';
+import { inList, piece, runStatement, trusted } from '../db/statement.js';
 import { inTransaction } from '../db/transaction.js';
+import { cardOf } from './card.js';
 import { fingerprintOf } from './fingerprint.js';
 import { searchRowOf, wordsIn } from './searchRow.js';
 
 const BATCH_SIZE = 500;
-const WORDS_PER_INSERT = 5000;
 const BUILT_FROM = 'searchBuiltFrom';
-
-const selectSearchable = ({ db }) =>
-  db
-    .selectFrom('listings')
-    .innerJoin('users', 'users.id', 'listings.owner_id')
-    .selectAll('listings')
-    .select('users.kind')
-    .where('listings.status', '=', 'active')
-    .where('users.status', '=', 'active');
 
 function* batchesOf(items, size) {
   for (let start = 0; start < items.length; start += size) {
@@ -24,22 +15,47 @@ function* batchesOf(items, size) {
   }
 }
 
-async function add(tx, listings) {
+async function add(tx, ids) {
+  const rowsOfIds = await runStatement(
+    tx,
+    piece`select listings.*, users.kind, users.status as owner_status
+      from listings join users on users.id = listings.owner_id
+      where listings.id ${inList(ids)}`,
+  );
+  const listings = rowsOfIds.filter(
+    row => row.status === 'active' && row.owner_status === 'active',
+  );
   if (listings.length === 0) {
     return;
   }
   const rows = listings.map(listing => searchRowOf(listing, tx.rates));
   await tx.db.insertInto('search_listings').values(rows).execute();
-  const words = rows.flatMap(row => {
-    const { id, region, published_at } = row;
-    return wordsIn(row).map(word => ({ word, region, published_at, id }));
-  });
-  for (const batch of batchesOf(words, WORDS_PER_INSERT)) {
-    await tx.db.insertInto('search_words').values(batch).execute();
-  }
+  const cards = listings.map(listing => ({
+    id: listing.id,
+    card: JSON.stringify(cardOf(listing)),
+  }));
+  await tx.db.insertInto('search_cards').values(cards).execute();
+}
+
+/** Files the words of some search rows, in the index's own order, which is much the quickest. */
+function addWords(tx, condition) {
+  const words = isPostgres(tx.db)
+    ? `unnest(string_to_array(trim(s.words) collate "C", ' ')) each_word (value)`
+    : `json_each('["' || replace(trim(s.words), ' ', '","') || '"]') each_word`;
+  return runStatement(
+    tx,
+    piece`insert into search_words (word, region, published_at, id)
+      select each_word.value, s.region, s.published_at, s.id
+      from search_listings s cross join ${trusted(words)}
+      where ${condition} order by 1, 2, 3, 4`,
+  );
 }
 
 async function remove(tx, ids) {
+  await runStatement(
+    tx,
+    piece`delete from search_cards where id ${inList(ids)}`,
+  );
   const rows = await runStatement(
     tx,
     piece`delete from search_listings where id ${inList(ids)}
@@ -58,10 +74,8 @@ async function remove(tx, ids) {
 export async function syncListings(tx, ids) {
   for (const batch of batchesOf(ids, BATCH_SIZE)) {
     await remove(tx, batch);
-    await add(
-      tx,
-      await selectSearchable(tx).where('listings.id', 'in', batch).execute(),
-    );
+    await add(tx, batch);
+    await addWords(tx, piece`s.id ${inList(batch)}`);
   }
 }
 
@@ -81,20 +95,19 @@ export async function syncOwner(tx, userId) {
   );
 }
 
-async function rebuild(tx) {
-  await tx.db.deleteFrom('search_words').execute();
-  await tx.db.deleteFrom('search_listings').execute();
+export async function rebuildSearch(tx) {
+  for (const table of ['search_words', 'search_cards', 'search_listings']) {
+    await tx.db.deleteFrom(table).execute();
+  }
   const { last } = await tx.db
     .selectFrom('listings')
     .select(row => row.fn.max('id').as('last'))
     .executeTakeFirst();
   for (let after = 0; after < last; after += BATCH_SIZE) {
-    const listings = await selectSearchable(tx)
-      .where('listings.id', '>', after)
-      .where('listings.id', '<=', after + BATCH_SIZE)
-      .execute();
-    await add(tx, listings);
+    const ids = Array.from({ length: BATCH_SIZE }, (_, at) => after + at + 1);
+    await add(tx, ids);
   }
+  await addWords(tx, trusted('1 = 1'));
 }
 
 /** At start: rebuilds the search tables if the rates, the catalogue or the word reader changed. */
@@ -108,7 +121,7 @@ export async function prepareSearch(ctx) {
     await writeFact(tx, 'searchCheckedAt', String(tx.clock.now()));
     if ((await readFact(tx, BUILT_FROM)) !== fingerprint) {
       tx.log.info('rebuilding the search index');
-      await rebuild(tx);
+      await rebuildSearch(tx);
       await writeFact(tx, BUILT_FROM, fingerprint);
     }
   });

@@ -54,6 +54,14 @@ export async function up(db) {
   }
 
   await db.schema
+    .createTable('search_cards')
+    .addColumn('id', isPostgres(db) ? 'bigint' : 'integer', column =>
+      column.primaryKey(),
+    )
+    .addColumn('card', 'text', required)
+    .execute();
+
+  await db.schema
     .createTable('search_words')
     // Prefixes are ranges, so both databases must order words by their bytes.
     .addColumn(
