@@ -5,13 +5,16 @@ import { i18n } from '../config/i18n';
 import { accountKey } from '../context/persistedStore';
 import { currentUserId } from '../context/session';
 import { api } from '../service/api';
+import { discardDraftsOf } from '../service/drafts';
 import { endSession } from '../service/session';
 import { useMe, useUpdateMe } from './useMe';
 
 async function deleteAccount() {
-  const prefix = accountKey(currentUserId(), '');
+  const userId = currentUserId();
+  const prefix = accountKey(userId, '');
   await api.delete('/me');
   await endSession();
+  await discardDraftsOf(userId);
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.removeMany(keys.filter(key => key.startsWith(prefix)));
 }

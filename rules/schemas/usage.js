@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
 export const USAGE_KEPT_DAYS = 90;
-export const USAGE_EVENTS = [
-  'screen_view',
-  'listing_published',
-  'message_sent',
-  'link_shared',
-];
+export const USAGE_EVENTS = ['screen_view', 'link_shared'];
 
 // Names only, so that no event can carry what somebody typed or where they are.
 export const usageEventSchema = z.strictObject({
