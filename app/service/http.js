@@ -20,11 +20,15 @@ export const absoluteUrl = url =>
 /** Sends one request with no sign-in, and gives the reply's body. */
 export async function send(request) {
   try {
-    const { data } = await client.request({
+    const { data, headers } = await client.request({
       baseURL: serverUrl(),
       ...request,
       headers: { 'Accept-Language': i18n.language, ...request.headers },
     });
+    // A Wi-Fi portal answers anything with its own page, and the request never arrived.
+    if (headers['content-type']?.startsWith('text/html')) {
+      throw new axios.AxiosError('Answered by a web page');
+    }
     useConnectionStore.setState({ reachable: true });
     return data;
   } catch (failure) {
