@@ -75,6 +75,10 @@ export function useDraftForm({ id, listingId, start }) {
       const fromTitle = Object.fromEntries(
         Object.entries(before.fromTitle).filter(([name]) => !(name in changes)),
       );
+      if ('subtype' in changes || 'facts' in changes) {
+        // These belong to the category, which must then stay too.
+        delete fromTitle.category;
+      }
       const next = { ...before, ...changes, fromTitle };
       const rereads = 'title' in changes || 'category' in changes;
       apply(rereads ? fillFromTitle(next) : next);

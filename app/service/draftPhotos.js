@@ -8,13 +8,22 @@ import { uploadPhoto } from './uploadPhoto';
 const underWay = new Map();
 let lastUpload = Promise.resolve();
 
+function noteKey(id, path, key) {
+  const { keys, setback } = draftById(id) ?? {};
+  const answersRefusal = Boolean(setback?.fields?.photos);
+  return updateDraft(id, {
+    keys: { ...keys, [path]: key },
+    ...(answersRefusal && { state: 'editing', setback: null }),
+  });
+}
+
 async function transfer(id, path) {
   const report = state => setDraftEntry('transfers', path, state);
   try {
     // It may have been removed while it waited for its turn.
     if (unsentPaths(draftById(id)).includes(path)) {
       const { key } = await uploadPhoto(path, progress => report({ progress }));
-      await updateDraft(id, { keys: { ...draftById(id)?.keys, [path]: key } });
+      await noteKey(id, path, key);
     }
     report(undefined);
   } catch (failure) {

@@ -2,12 +2,14 @@
  * Drafts on the device, one record each:
  *   values     what the form holds (rules/draftValues)
  *   listingId  the listing that it edits, if any
+ *   clientId   makes a second try harmless; not the id, which an old address can bring back
  *   keys       the upload key of each photo that the server has, by path
  *   state      'editing', 'queued' or 'refused'
  *   setback    why it has not gone: {message, fields?, retryAt?}
  *   sent       the last body posted; `revised` once two attempts differed
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { v4 as uuid } from 'uuid';
 import { localPaths } from '../../rules/draftValues';
 import { draftById, setDraftEntry, useDraftStore } from '../context/drafts';
 import { accountKey } from '../context/persistedStore';
@@ -88,6 +90,7 @@ export function saveDraft({ id, listingId, values, state = 'editing' }) {
   return keep({
     version: FORMAT,
     ownerId,
+    clientId: uuid(),
     keys: {},
     ...draftById(id),
     id,

@@ -6,6 +6,7 @@ import { api } from './api';
 import { uploadDraftPhoto } from './draftPhotos';
 import { discardDraft, updateDraft } from './drafts';
 import { listingKey, queryClient, refreshListings } from './queryClient';
+import { track } from './usage';
 
 const underWay = new Map();
 
@@ -18,7 +19,7 @@ function mayGo(id) {
   );
 }
 
-async function submit({ id, listingId, values, keys, ...draft }) {
+async function submit({ id, listingId, clientId, values, keys, ...draft }) {
   const fields = listingOf(values, path => keys[path]);
   if (listingId) {
     return api.patch(`/listings/${listingId}`, fields);
@@ -27,7 +28,7 @@ async function submit({ id, listingId, values, keys, ...draft }) {
   const revised = draft.revised || (Boolean(draft.sent) && draft.sent !== sent);
   // Noted first: the server may take a post whose reply never comes.
   await updateDraft(id, { sent, revised });
-  const listing = await api.post('/listings', { ...fields, clientId: id });
+  const listing = await api.post('/listings', { ...fields, clientId });
   return revised && ownerMayEdit(listing.status)
     ? api.patch(`/listings/${listing.id}`, fields)
     : listing;
@@ -88,6 +89,9 @@ async function attempt(id) {
     if (listing) {
       queryClient.setQueryData(listingKey(listing.id), listing);
       refreshListings();
+      if (!draftById(id).listingId) {
+        track('listing_published');
+      }
       await discardDraft(id);
     }
     return { listing };

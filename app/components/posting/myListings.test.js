@@ -1,0 +1,105 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { LISTING_LIFETIME } from '../../../rules/limits';
+import { launchApp, phone, startServer, TARIFA } from '../../testing';
+import { choose, press, type, valueOf } from '../../testing/posting';
+
+const TITLE = 'Core XR7 9 m² with bar';
+
+let server;
+let seller;
+let listing;
+beforeAll(async () => {
+  server = await startServer({ MAX_ACTIVE_LISTINGS: '2' });
+});
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  seller = await server.signUp({ homeSpot: TARIFA });
+  listing = await seller.publish({ title: TITLE, brand: 'Core', size: '9 m²' });
+});
+
+const openProfile = () => launchApp({ user: seller, link: '/profile' });
+const openListing = () => launchApp({ user: seller, link: `/l/${listing.id}` });
+const stored = () => seller.get(`/listings/${listing.id}`);
+
+async function pickAction(label) {
+  await press(`Actions for ${TITLE}`);
+  await press(new RegExp(`${label}$`));
+}
+
+test('pausing, resuming, selling and deleting move a listing between the tabs', async () => {
+  await openProfile();
+  await pickAction('Pause');
+  await choose('Paused (1)');
+  await pickAction('Resume');
+  await choose('Active (1)');
+  await pickAction('Mark sold');
+  await press('Confirm sale');
+  await choose('Sold (1)');
+  within(await screen.findByTestId('own-listing')).getByText('Sold');
+
+  await pickAction('Delete');
+  await screen.findByText('Delete this listing?');
+  expect((await stored()).status).toBe('sold');
+  await press('Delete');
+  await screen.findByText('Nothing sold yet');
+  expect(await seller.getAll('/me/listings')).toEqual([]);
+});
+
+test('Renew all renews what the limit allows, and says what is left', async () => {
+  await seller.publish();
+  await server.clock.advance(LISTING_LIFETIME);
+  await seller.publish();
+  await openProfile();
+  await choose('Expired (2)');
+  await press('Renew all');
+  await screen.findByText(/Renewed: 1. Still expired: 1/);
+  await screen.findByRole('radio', { name: 'Active (2)' });
+});
+
+test('an edit made offline outlives a restart and is saved once online', async () => {
+  await openListing();
+  await press('Edit');
+  await type('Price', '549,50');
+  act(() => phone.setOnline(false));
+  await press('Save changes');
+  await screen.findByText(/Changes kept/);
+
+  await launchApp();
+  act(() => phone.setOnline(true));
+  await screen.findByText(`Your changes to “${TITLE}” are online.`);
+  expect(await stored()).toMatchObject({
+    price: 54950,
+    photos: listing.photos,
+    location: listing.location,
+  });
+});
+
+test('a saved edit shows on the listing', async () => {
+  await openListing();
+  await press('Edit');
+  await type('Title', 'Core XR7, like new');
+  await press('Save changes');
+  await screen.findByRole('heading', { name: 'Core XR7, like new' });
+});
+
+test('a refused edit says why and keeps what was typed', async () => {
+  await openListing();
+  await press('Edit');
+  await type('Description', 'Two sessions only');
+  await seller.patch(`/listings/${listing.id}`, { status: 'sold' });
+  await press('Save changes');
+  await screen.findByText('This listing cannot be changed that way now.');
+  expect(valueOf('Description')).toBe('Two sessions only');
+});
+
+test('"Post a similar one" keeps everything but the photos and the size', async () => {
+  await openListing();
+  await press('More actions');
+  await press(/Post a similar one$/);
+  await waitFor(() => expect(valueOf('Title')).toBe('Core XR7 with bar'));
+  expect(['Brand', 'Size', 'Price'].map(valueOf)).toEqual(['Core', '', '600']);
+  screen.getByText('Photos (0/8)');
+  screen.getByRole('radio', { name: 'Good', checked: true });
+  await screen.findByText('You have room for 1 more active listing.');
+});
