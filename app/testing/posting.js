@@ -3,8 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { phone } from './native/phone';
 import { state } from './native/state';
 
-export const press = async (name, role = 'button') =>
+// Returns nothing: a handler's promise may be waiting for the next press.
+export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 export const choose = name => press(name, 'radio');
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
