@@ -1,7 +1,7 @@
 import { LISTING_LIFETIME, HOUR, PAGE_SIZE } from '../../rules/limits.js';
 import { piece, runStatement, trusted } from '../db/statement.js';
 import { areaOf, circle, closenessTo } from './area.js';
-import { cursorAt, positionOf } from './cursors.js';
+import { pageOf, positionOf } from './cursors.js';
 import { kmAt, vectorOf } from './grid.js';
 import { fromWhere, select } from './selection.js';
 
@@ -82,9 +82,5 @@ export async function findListingIds(ctx, query, viewerId) {
   const rows = selection.isEmpty
     ? []
     : await FINDERS[sort](ctx, selection, area, page, query);
-  return {
-    ids: rows.slice(0, PAGE_SIZE).map(row => row.id),
-    nextCursor:
-      rows.length > PAGE_SIZE ? cursorAt(ctx, sort, rows[PAGE_SIZE - 1]) : null,
-  };
+  return pageOf(ctx, sort, rows);
 }

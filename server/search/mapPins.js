@@ -53,6 +53,7 @@ export async function pinsOf(ctx, source, view) {
       few.map(row => row.id),
     );
   }
+  // A view across 180° can hold both ends of a tile, which then stay apart.
   const bits = tileBitsFor(view);
   const tiles = await runStatement(
     ctx,
@@ -61,7 +62,8 @@ export async function pinsOf(ctx, source, view) {
         min(s.public_lng) as west, min(s.public_lat) as south,
         max(s.public_lng) as east, max(s.public_lat) as north
       ${source}
-      group by ${trusted(`(s.public_lat + ${-SOUTH_POLE}) >> ${bits}, (s.public_lng + ${-DATE_LINE}) >> ${bits}`)}`,
+      group by ${trusted(`(s.public_lat + ${-SOUTH_POLE}) >> ${bits}, (s.public_lng + ${-DATE_LINE}) >> ${bits}`)},
+        s.public_lng >= ${toMicro(view.west)}`,
   );
   const alone = tiles.filter(tile => tile.count === 1).map(tile => tile.id);
   return [
