@@ -13,16 +13,17 @@ export async function idsBlockedBy({ db }, userId) {
   return rows.map(row => row.blocked_id);
 }
 
-/** Everyone whom the viewer blocks or is blocked by. A visitor (null) has nobody. */
+/** The SQL that selects everyone whom the viewer blocks or is blocked by. */
+export const hiddenFrom = viewerId =>
+  piece`select blocked_id as id from blocks where blocker_id = ${viewerId}
+    union select blocker_id from blocks where blocked_id = ${viewerId}`;
+
+/** Their ids. A visitor (null) has nobody. */
 export async function idsHiddenFrom(ctx, viewerId) {
   if (!viewerId) {
     return [];
   }
-  const rows = await runStatement(
-    ctx,
-    piece`select blocked_id as id from blocks where blocker_id = ${viewerId}
-      union select blocker_id from blocks where blocked_id = ${viewerId}`,
-  );
+  const rows = await runStatement(ctx, hiddenFrom(viewerId));
   return rows.map(row => row.id);
 }
 

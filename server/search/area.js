@@ -11,9 +11,11 @@ import {
   levelFor,
   vectorOf,
 } from './grid.js';
+import { inTileRows, inTilesUnder } from './tiles.js';
 
 // An area is `{vector, km, conditions}`: a circle that holds it, which picks the
-// cells to read, and the conditions that say exactly what is inside.
+// cells to read, and the conditions that say exactly what is inside. With
+// `tiles`, that condition picks the index in the cells' place.
 
 const MICRO = 1e6;
 // A public point is within 1 km of the exact point, which decides the cell.
@@ -53,6 +55,12 @@ export function box({ west, south, east, north }) {
   );
   return {
     vector: vectorOf(centre),
+    tiles: inTilesUnder({
+      west: toMicro(west),
+      south: toMicro(south),
+      east: toMicro(east),
+      north: toMicro(north),
+    }),
     km: width > 180 ? Infinity : cornerKm + PUBLIC_MARGIN_KM,
     conditions: [
       piece`s.public_lat between ${toMicro(south)} and ${toMicro(north)}`,
@@ -60,6 +68,12 @@ export function box({ west, south, east, north }) {
     ],
   };
 }
+
+/** An area that is read tile after tile however large it is, so that grouping by tile needs no sort. */
+export const byTiles = (area, { south = -90, north = 90 } = {}) => ({
+  ...area,
+  tiles: area.tiles ?? inTileRows(toMicro(south), toMicro(north)),
+});
 
 export function areaOf(query) {
   if (query.west !== undefined) {

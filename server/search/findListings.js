@@ -1,11 +1,10 @@
-import { LISTING_LIFETIME, HOUR, PAGE_SIZE } from '../../rules/limits.js';
+import { DAY, HOUR, LISTING_LIFETIME, PAGE_SIZE } from '../../rules/limits.js';
 import { piece, runStatement, trusted } from '../db/statement.js';
 import { areaOf, circle, closenessTo } from './area.js';
 import { pageOf, positionOf } from './cursors.js';
 import { kmAt, vectorOf } from './grid.js';
 import { fromWhere, select } from './selection.js';
 
-const FIRST_SPAN = 6 * HOUR;
 const FIRST_KM = 2;
 
 /** The first `limit` rows of `{key, id}` by `key`, after a position. */
@@ -25,6 +24,9 @@ function firstRows(ctx, { key, isUpward, after, limit }, source) {
 const leadIfRare = selection =>
   selection.lead?.isCommon ? { ...selection, lead: undefined } : selection;
 
+// A second query costs as much as some hundred rows, so the first span is generous.
+const firstSpanFor = ({ km }) => Math.max(HOUR, (150 * DAY) / km);
+
 /** Reads ever longer spans of time, each before the last, until they fill a page. */
 async function byNewest(ctx, selection, area, page) {
   const order = { ...page, key: trusted('s.published_at') };
@@ -33,7 +35,7 @@ async function byNewest(ctx, selection, area, page) {
   const time = trusted(lead ? 'w.published_at' : 's.published_at');
   const rows = [];
   let until = page.after?.key ?? Number.MAX_SAFE_INTEGER;
-  let span = lead && !lead.isCommon ? Infinity : FIRST_SPAN;
+  let span = lead && !lead.isCommon ? Infinity : firstSpanFor(area);
   while (rows.length < page.limit && until > 0) {
     const since = span < LISTING_LIFETIME ? Math.round(start - span) : 0;
     const window = piece`${time} between ${since} and ${until}`;

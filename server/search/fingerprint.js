@@ -10,6 +10,7 @@ const SOURCES = [
   './card.js',
   './grid.js',
   './searchRow.js',
+  './tiles.js',
   './traits.js',
   './words.js',
   '../../rules/text.js',

@@ -1,12 +1,11 @@
 import { inList, piece, runStatement, trusted } from '../db/statement.js';
-import { box, fromMicro, toMicro } from './area.js';
+import { box, byTiles, fromMicro, toMicro } from './area.js';
 import { fromWhere, select } from './selection.js';
+import { DATE_LINE, SOUTH_POLE, TILE_BITS } from './tiles.js';
 
 const MOST_SINGLE_PINS = 300;
-// Tiles are squares of a power of two, so clusters stay put while the map is panned.
-const TILES_ACROSS = 16;
-
-const [SOUTH_POLE, DATE_LINE] = [toMicro(-90), toMicro(-180)];
+// Clusters are squares of a power of two, so they stay put while the map is panned.
+const SQUARES_ACROSS = 16;
 
 async function singlePins(ctx, ids) {
   const rows = await runStatement(
@@ -23,26 +22,26 @@ async function singlePins(ctx, ids) {
   }));
 }
 
-function tileBitsFor({ west, south, east, north }) {
+function squareBitsFor({ west, south, east, north }) {
   const width = east - west + (west > east ? 360 : 0);
-  const side = toMicro(Math.max(width, north - south)) / TILES_ACROSS;
+  const side = toMicro(Math.max(width, north - south)) / SQUARES_ACROSS;
   return Math.max(0, Math.ceil(Math.log2(side)));
 }
 
-const clusterPin = tile => ({
-  lat: fromMicro(tile.lat),
-  lng: fromMicro(tile.lng),
-  count: tile.count,
+const clusterPin = square => ({
+  lat: fromMicro(square.lat),
+  lng: fromMicro(square.lng),
+  count: square.count,
   bounds: {
-    west: fromMicro(tile.west),
-    south: fromMicro(tile.south),
-    east: fromMicro(tile.east),
-    north: fromMicro(tile.north),
+    west: fromMicro(square.west),
+    south: fromMicro(square.south),
+    east: fromMicro(square.east),
+    north: fromMicro(square.north),
   },
 });
 
-/** One pin for each listing of `source` or, where they are too many, for each tile of the view. */
-export async function pinsOf(ctx, source, view) {
+/** One pin for each listing of `source` or, where they are too many, for each square of the view. */
+export async function pinsOf(ctx, source, view, { hasTiles } = {}) {
   const few = await runStatement(
     ctx,
     piece`select s.id ${source} limit ${trusted(MOST_SINGLE_PINS + 1)}`,
@@ -53,28 +52,39 @@ export async function pinsOf(ctx, source, view) {
       few.map(row => row.id),
     );
   }
-  // A view across 180° can hold both ends of a tile, which then stay apart.
-  const bits = tileBitsFor(view);
-  const tiles = await runStatement(
+  const bits = squareBitsFor(view);
+  // A view across 180° can hold both ends of a square, which then stay apart.
+  const squareOf = (lat, lng) =>
+    piece`${trusted(`(${lat} + ${-SOUTH_POLE}) >> ${bits}, (${lng} + ${-DATE_LINE}) >> ${bits}, ${lng}`)} >= ${toMicro(view.west)}`;
+  const part =
+    hasTiles && bits >= TILE_BITS
+      ? trusted('s.tile')
+      : squareOf('s.public_lat', 's.public_lng');
+  const squares = await runStatement(
     ctx,
-    piece`select count(*) as count, min(s.id) as id,
-        avg(s.public_lat) as lat, avg(s.public_lng) as lng,
-        min(s.public_lng) as west, min(s.public_lat) as south,
-        max(s.public_lng) as east, max(s.public_lat) as north
-      ${source}
-      group by ${trusted(`(s.public_lat + ${-SOUTH_POLE}) >> ${bits}, (s.public_lng + ${-DATE_LINE}) >> ${bits}`)},
-        s.public_lng >= ${toMicro(view.west)}`,
+    piece`select sum(count) as count, min(id) as id,
+        sum(lat) / sum(count) as lat, sum(lng) / sum(count) as lng,
+        min(west) as west, min(south) as south, max(east) as east, max(north) as north
+      from (
+        select count(*) as count, min(s.id) as id,
+          sum(s.public_lat) as lat, sum(s.public_lng) as lng,
+          min(s.public_lng) as west, min(s.public_lat) as south,
+          max(s.public_lng) as east, max(s.public_lat) as north
+        ${source} group by ${part}
+      ) parts group by ${squareOf('parts.south', 'parts.west')}`,
   );
-  const alone = tiles.filter(tile => tile.count === 1).map(tile => tile.id);
+  const alone = squares
+    .filter(square => square.count === 1)
+    .map(square => square.id);
   return [
-    ...tiles.filter(tile => tile.count > 1).map(clusterPin),
+    ...squares.filter(square => square.count > 1).map(clusterPin),
     ...(await singlePins(ctx, alone)),
   ];
 }
 
 /** The pins in a view. Only public points count. */
 export async function findPins(ctx, query, viewerId) {
-  const area = box(query);
+  const area = byTiles(box(query), query);
   const selection = await select(ctx, query, viewerId, area);
-  return pinsOf(ctx, fromWhere(selection, area), query);
+  return pinsOf(ctx, fromWhere(selection, area), query, { hasTiles: true });
 }

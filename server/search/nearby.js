@@ -6,14 +6,14 @@ import {
   wholeKm,
 } from '../../rules/geo.js';
 import { joined, piece, runStatement, trusted } from '../db/statement.js';
-import { circle, EVERYWHERE, isWithin } from './area.js';
+import { byTiles, circle, EVERYWHERE, isWithin } from './area.js';
 import { byDistance } from './findListings.js';
 import { vectorOf } from './grid.js';
 import { countIn, fromWhere, select } from './selection.js';
 
 const NEAREST_PLACES = 3;
 const BUSIEST_PLACES = 15;
-const BUSIEST_CELLS = 300;
+const BUSIEST_TILES = 300;
 const NAME_SAMPLE = 50;
 // Leaves room for the kilometre between a public point and the exact one.
 const FURTHEST_NAMESAKE_KM = DEFAULT_RADIUS_KM - 2;
@@ -90,15 +90,15 @@ async function heartOf(ctx, selection, point) {
 }
 
 async function busiestPlaces(ctx, selection) {
-  const cells = await runStatement(
+  const tiles = await runStatement(
     ctx,
-    piece`select min(s.id) as id ${fromWhere(selection, EVERYWHERE)}
-      group by s.cell order by count(*) desc, 1 limit ${trusted(BUSIEST_CELLS)}`,
+    piece`select min(s.id) as id ${fromWhere(selection, byTiles(EVERYWHERE))}
+      group by s.tile order by count(*) desc, 1 limit ${trusted(BUSIEST_TILES)}`,
   );
   const places = [];
   const isNew = point =>
     places.every(place => haversineKm(place, point) > DEFAULT_RADIUS_KM);
-  for (const { id } of cells) {
+  for (const { id } of tiles) {
     const point = await publicPointOf(ctx, id);
     if (isNew(point)) {
       const place = await placeAt(

@@ -4,6 +4,7 @@ import { toEuroCents } from '../../rules/money/convert.js';
 import { toMicro } from './area.js';
 import { NO_PRICE } from './conditions.js';
 import { CELL, cellOf, REGION, vectorOf, WORLD } from './grid.js';
+import { tileOf } from './tiles.js';
 import { packTraits } from './traits.js';
 import { wordsOfListing } from './words.js';
 
@@ -35,6 +36,7 @@ export function searchRowOf(listing, rates) {
     cell: cellOf(CELL, vector),
     region: cellOf(REGION, vector),
     world: cellOf(WORLD, vector),
+    tile: tileOf(toMicro(listing.public_lat), toMicro(listing.public_lng)),
     public_lat: toMicro(listing.public_lat),
     public_lng: toMicro(listing.public_lng),
     brand: brandKey(listing.brand),

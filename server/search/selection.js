@@ -5,7 +5,7 @@ import {
   runStatement,
   trusted,
 } from '../db/statement.js';
-import { idsHiddenFrom } from '../people/blocks.js';
+import { hiddenFrom } from '../people/blocks.js';
 import { inCellsOf } from './area.js';
 import { filterConditions, isUnexpired } from './conditions.js';
 import { matchText, inRegionsOf } from './matchText.js';
@@ -18,13 +18,9 @@ const NOTHING = trusted('1 = 0');
  * of the text in `area`, by which listings can be looked up.
  */
 export async function select(ctx, query, viewerId, area) {
-  const hiddenIds = await idsHiddenFrom(ctx, viewerId);
-  const ownerIds = query.exceptOwnerId
-    ? [...hiddenIds, query.exceptOwnerId]
-    : hiddenIds;
   const conditions = [isUnexpired(ctx)];
-  if (ownerIds.length > 0) {
-    conditions.push(piece`not s.owner_id ${inList(ownerIds)}`);
+  if (viewerId) {
+    conditions.push(piece`s.owner_id not in (${hiddenFrom(viewerId)})`);
   }
   const text = query.q ? await matchText(ctx, query.q, area) : undefined;
   if (text === null) {
@@ -50,7 +46,7 @@ export function fromWhere({ filters, conditions, lead }, area, ...more) {
     ' and ',
   );
   if (!lead) {
-    return piece`from search_listings s where ${inCellsOf(area)} and ${all}`;
+    return piece`from search_listings s where ${area.tiles ?? inCellsOf(area)} and ${all}`;
   }
   return piece`from (
       select distinct w.id from search_words w

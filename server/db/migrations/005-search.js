@@ -38,6 +38,7 @@ export async function up(db) {
     .addColumn('cell', 'integer', required)
     .addColumn('region', 'integer', required)
     .addColumn('world', 'integer', required)
+    .addColumn('tile', 'integer', required)
     // In millionths of a degree.
     .addColumn('public_lat', 'integer', required)
     .addColumn('public_lng', 'integer', required)
@@ -45,7 +46,7 @@ export async function up(db) {
     .addColumn('model', 'text', required)
     .addColumn('words', 'text', required)
     .execute();
-  for (const level of ['cell', 'region', 'world']) {
+  for (const level of ['cell', 'region', 'world', 'tile']) {
     await db.schema
       .createIndex(`search_listings_by_${level}`)
       .on('search_listings')
