@@ -44,3 +44,10 @@ export function cardOf(row) {
     expiresAt: isoTime(row.expires_at),
   };
 }
+
+/** JSON in plain ASCII: one wider character would make V8 widen the whole page. */
+export const cardText = value =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );

@@ -4,7 +4,7 @@ import {
   listQuery,
   mapQuery,
 } from '../../rules/filters.js';
-import { cardPageText } from '../listings/presentListing.js';
+import { cardPageText } from '../listings/cardPage.js';
 import { countFacets } from './facets.js';
 import { findListingIds } from './findListings.js';
 import { findPins } from './mapPins.js';

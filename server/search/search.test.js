@@ -23,7 +23,7 @@ test('a result is the public listing, with what changed since it was written', a
   const location = { name: 'Inland', ...travel(TARIFA, 40, 0) };
   const { id } = await seller.publish({
     location,
-    title: 'A "quoted" \\ kite }',
+    title: 'A "quoted" \\ Größe 🪁 }',
   });
   await (await server.signUp()).put(`/saves/${id}`);
   await seller.patch('/me', { displayName: 'New Name' });

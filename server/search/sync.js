@@ -2,7 +2,7 @@ import { isPostgres } from '../db/connect.js';
 import { readFact, settleFact, writeFact } from '../db/facts.js';
 import { inList, piece, runStatement, trusted } from '../db/statement.js';
 import { inTransaction } from '../db/transaction.js';
-import { cardOf } from './card.js';
+import { cardOf, cardText } from './card.js';
 import { fingerprintOf } from './fingerprint.js';
 import { searchRowOf, wordsIn } from './searchRow.js';
 
@@ -32,7 +32,7 @@ async function add(tx, ids) {
   await tx.db.insertInto('search_listings').values(rows).execute();
   const cards = listings.map(listing => ({
     id: listing.id,
-    card: JSON.stringify(cardOf(listing)),
+    card: cardText(cardOf(listing)),
   }));
   await tx.db.insertInto('search_cards').values(cards).execute();
 }
