@@ -46,8 +46,20 @@ export function readSize(category, text) {
   };
 }
 
+/** What is near a wanted size, or a range such as "9-10": `{measure, min, max}` for each measure named. */
+export function nearRanges(category, wantedText) {
+  const gear = CATALOGUE[category];
+  if (!gear.unit || !wantedText) return [];
+  return findMeasures(gear, plainSizeText(wantedText)).map(
+    ({ measure, value, upTo = value }) => {
+      const share = NEAR_SHARE[measure === 'main' ? gear.unit : measure];
+      return { measure, min: value * (1 - share), max: upTo * (1 + share) };
+    },
+  );
+}
+
 /**
- * Whether an offer would suit someone who asked for a size, or for a range such as "9-10".
+ * Whether an offer would suit someone who asked for a size.
  * A missing size speaks against nothing, but a mast is never near a front wing's area.
  */
 export function isNearSize(category, wantedText, offeredText) {
@@ -57,19 +69,17 @@ export function isNearSize(category, wantedText, offeredText) {
   if (wanted.letter && offered.letter)
     return baseLetter(wanted.letter) === baseLetter(offered.letter);
 
-  const gear = CATALOGUE[category];
-  if (!gear.unit) return true;
-  const shared = findMeasures(gear, plainSizeText(wantedText)).filter(
+  if (!CATALOGUE[category].unit) return true;
+  const shared = nearRanges(category, wantedText).filter(
     ({ measure }) => offered[measure],
   );
-  const isNear = ({ measure, value, upTo = value }) => {
-    const share = NEAR_SHARE[measure === 'main' ? gear.unit : measure];
-    return (
-      offered[measure] >= value * (1 - share) &&
-      offered[measure] <= upTo * (1 + share)
-    );
-  };
-  return shared.length > 0 && shared.every(isNear);
+  return (
+    shared.length > 0 &&
+    shared.every(
+      ({ measure, min, max }) =>
+        offered[measure] >= min && offered[measure] <= max,
+    )
+  );
 }
 
 function bandOf(gear, size) {

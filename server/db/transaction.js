@@ -19,9 +19,11 @@ export async function inTransaction(ctx, work) {
 
 /** Locks a row until the commit, so that a check and its write cannot interleave with another's. */
 export function lockRow(tx, table, id) {
+  // Not the id: writing that makes SQLite scan every table that refers to it.
+  const column = 'created_at';
   return tx.db
     .updateTable(table)
-    .set({ id: sql.ref('id') })
+    .set({ [column]: sql.ref(column) })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();

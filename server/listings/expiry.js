@@ -1,4 +1,5 @@
 import { inTransaction } from '../db/transaction.js';
+import { enqueue } from '../jobs/queue.js';
 import { writeListings } from './writeListing.js';
 
 const BATCH_SIZE = 100;
@@ -19,12 +20,12 @@ const expireBatch = ctx =>
       )
       .returning('id')
       .execute();
-    await writeListings(
-      tx,
-      rows.map(row => row.id),
-      { status: 'expired' },
-    );
-    return rows.length;
+    const listingIds = rows.map(row => row.id);
+    if (listingIds.length > 0) {
+      await writeListings(tx, listingIds, { status: 'expired' });
+      await enqueue(tx, 'tellExpired', { listingIds });
+    }
+    return listingIds.length;
   });
 
 export async function expireListings(ctx) {

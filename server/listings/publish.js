@@ -1,5 +1,6 @@
 import { lockActingUser } from '../accounts/lockUser.js';
 import { inTransaction } from '../db/transaction.js';
+import { enqueue } from '../jobs/queue.js';
 import { checkRoomForPost } from './allowance.js';
 import {
   attachPhotos,
@@ -47,5 +48,6 @@ export const publishListing = (ctx, ownerId, fields) =>
       photos,
       updated_at: term.published_at,
     });
+    await enqueue(tx, 'tellFollowers', { listingId: listing.id });
     return { id: listing.id, isNew: true };
   });

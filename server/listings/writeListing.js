@@ -74,10 +74,12 @@ export async function writeListings(tx, ids, columns) {
     .updateTable('listings')
     .set({ updated_at: tx.clock.now(), ...columns })
     .where('id', 'in', ids)
-    .returning(['id', 'status'])
+    .returning(['id', 'status', 'type'])
     .execute();
   await syncListings(tx, ids);
-  for (const row of rows.filter(({ status }) => status === 'active')) {
-    await enqueue(tx, 'findMatches', { listingId: row.id });
+  for (const row of rows.filter(
+    ({ status, type }) => status === 'active' && type === 'sell',
+  )) {
+    await enqueue(tx, 'tellMatches', { listingId: row.id });
   }
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { HOUR, MAX_PHOTO_BYTES } from '../../rules/limits.js';
 import { spend } from '../db/rateLimit.js';
 import { found, invalid, Refusal } from '../refusal.js';
+import { processPhoto } from './processPhoto.js';
 import { isPublicUpload, saveUpload } from './uploads.js';
 
 const UPLOAD_LIMIT = { name: 'uploads', max: 300, window: HOUR };
@@ -43,7 +44,7 @@ export default async function mediaRoutes(app, { ctx }) {
       const photo = await saveUpload(
         ctx,
         request.userId,
-        await readUpload(request),
+        await processPhoto(await readUpload(request)),
       );
       return reply.code(201).send(photo);
     },

@@ -4,7 +4,6 @@ import { inTransaction } from '../db/transaction.js';
 import { enqueue } from '../jobs/queue.js';
 import { invalid } from '../refusal.js';
 import { fileNamesOf } from './photoStore.js';
-import { processPhoto } from './processPhoto.js';
 
 const LOOSE_UPLOAD_LIFETIME = 7 * DAY;
 
@@ -19,8 +18,12 @@ export const presentPhoto = ({ key, width, height }) => ({
   height,
 });
 
-export async function saveUpload({ db, clock, photoStore }, ownerId, bytes) {
-  const { full, thumb, width, height } = await processPhoto(bytes);
+/** Stores what `processPhoto` made, as a new upload. */
+export async function saveUpload(
+  { db, clock, photoStore },
+  ownerId,
+  { full, thumb, width, height },
+) {
   const key = randomBytes(16).toString('hex');
   const names = fileNamesOf(key);
   // The row comes first, so that the clean-up knows of every file.

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { INDEX_PATH } from './indexFile.js';
+import { createLabels } from './labels.js';
 import { createNearest } from './nearest.js';
 import { createSearch } from './search.js';
 
@@ -35,6 +36,7 @@ export function openGazetteer() {
       return describe(spot ?? town);
     },
     nearestTown: point => describe(nearestAnywhere('town', point)),
+    labels: createLabels(db),
     close: () => db.close(),
   };
 }
