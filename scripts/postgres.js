@@ -20,6 +20,13 @@ export function findPostgres() {
   return initdb && dirname(initdb);
 }
 
+export function hasPostgis() {
+  const shared = execFileSync(join(findPostgres(), 'pg_config'), [
+    '--sharedir',
+  ]);
+  return existsSync(join(String(shared).trim(), 'extension/postgis.control'));
+}
+
 export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');

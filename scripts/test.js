@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { findChromium } from '../e2e/support/chromium.js';
-import { findPostgres, startPostgres } from './postgres.js';
+import { findPostgres, hasPostgis, startPostgres } from './postgres.js';
 import { ROOT, succeeds } from './programs.js';
 
 const CONCURRENCY = Math.max(1, Math.floor(availableParallelism() / 2));
@@ -35,6 +35,8 @@ const browser = () =>
 
 const needsPostgres = () => !findPostgres() && 'PostgreSQL';
 
+const needsPostgis = () => needsPostgres() || (!hasPostgis() && 'PostGIS');
+
 const CHECKS = [
   {
     name: 'lint',
@@ -42,6 +44,7 @@ const CHECKS = [
       succeeds('npx eslint --max-warnings 0 . && npx prettier --check .'),
   },
   { name: 'rules', run: () => nodeTests('rules') },
+  { name: 'spots', run: () => nodeTests('scripts') },
   { name: 'server', run: () => nodeTests('server') },
   { name: 'postgres', run: serverOnPostgres, missing: needsPostgres },
   {
@@ -53,6 +56,11 @@ const CHECKS = [
   },
   { name: 'bundles', run: () => nodeTests('e2e/native') },
   { name: 'browser', run: browser },
+  {
+    name: 'bench',
+    run: () => succeeds('node bench/run.js --listings 2000 --check'),
+    missing: needsPostgis,
+  },
 ];
 
 const wanted = process.argv.slice(2);
