@@ -35,7 +35,9 @@ async function lockOwnListing(tx, ownerId, id) {
 }
 
 async function editedColumns(tx, listing, changes) {
-  if (!ownerMayEdit(listing.status)) {
+  const isHidden = listing.status === 'hidden';
+  // Hiding a sold listing does not reopen it.
+  if (!ownerMayEdit(isHidden ? listing.status_before_hiding : listing.status)) {
     throw new Refusal('state');
   }
   const stored = postedFieldsOf(listing);
