@@ -1,3 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useHasMatches, useUnseenMatchCount } from '../../hooks/useMatches';
+import { Row, RowGroup } from '../shared';
+
 export default function MatchesBanner() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnseenMatchCount();
+  const hasMatches = useHasMatches();
+  if (!hasMatches && count === 0) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      <Row
+        icon="sparkles"
+        tint="wanted"
+        title={count > 0 ? t('matches.fresh', { count }) : t('matches.title')}
+        subtitle={t('matches.about')}
+        onPress={() => navigation.navigate('Matches')}
+      />
+    </RowGroup>
+  );
 }
