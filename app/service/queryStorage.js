@@ -9,7 +9,7 @@ import { currentUserId } from '../context/session';
 import { queryClient } from './queryClient';
 
 const FORMAT = 1;
-const KEPT_QUERIES = 16;
+const KEPT_PER_SUBJECT = 12;
 const KEPT_FOR_MS = 30 * 24 * 60 * 60_000;
 
 // A cache that another account wrote is thrown away unread.
@@ -33,6 +33,17 @@ const asStale = query => ({
   },
 });
 
+// Counted by the key's root, so that many threads cannot push out the Feed.
+function newestOfEachSubject(queries) {
+  const counts = {};
+  return queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey: [subject] }) => {
+      counts[subject] = (counts[subject] ?? 0) + 1;
+      return counts[subject] <= KEPT_PER_SUBJECT;
+    });
+}
+
 const storage = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: storageKey('queries'),
@@ -47,10 +58,7 @@ const persister = {
       buster: cacheOwner(),
       clientState: {
         mutations: [],
-        queries: clientState.queries
-          .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-          .slice(0, KEPT_QUERIES)
-          .map(asStale),
+        queries: newestOfEachSubject(clientState.queries).map(asStale),
       },
     }),
 };
