@@ -6,6 +6,7 @@ import { DEMO_RIDER } from '../server/demo/demoPeople.js';
 import { ROOT } from './programs.js';
 
 const GAP = 20;
+const PHOTOS_AND_FONTS_MS = 3000;
 
 const app = await startApp({ DEMO: '1' });
 try {
@@ -23,7 +24,8 @@ try {
   const shots = [];
   for (const screen of screens) {
     const page = await app.open({ user, place: TARIFA, ...screen });
-    await page.waitForLoadState('networkidle');
+    await page.getByText(/^€\d/).filter({ visible: true }).first().waitFor();
+    await page.waitForTimeout(PHOTOS_AND_FONTS_MS);
     shots.push(await page.screenshot());
   }
   await sharp(shots, {

@@ -9,21 +9,21 @@ import { isPublicUpload, saveUpload } from './uploads.js';
 const UPLOAD_LIMIT = { name: 'uploads', max: 300, window: HOUR };
 
 async function readUpload(request) {
-  try {
-    const part = await request.file();
-    if (part.fieldname === 'file') {
-      return await part.toBuffer();
-    }
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal('too_large', {
-        field: 'file',
-        text: 'refusal.photoBytes',
-        values: { megabytes: MAX_PHOTO_BYTES / 2 ** 20 },
-      });
-    }
+  const part = await request.file().catch(() => null);
+  const bytes =
+    part?.fieldname === 'file' && (await part.toBuffer().catch(() => null));
+  // `toBuffer` does not always notice that the limit cut the file short.
+  if (part?.file.truncated) {
+    throw new Refusal('too_large', {
+      field: 'file',
+      text: 'refusal.photoBytes',
+      values: { megabytes: MAX_PHOTO_BYTES / 2 ** 20 },
+    });
   }
-  throw invalid('file', 'problem.photoMissing');
+  if (!bytes) {
+    throw invalid('file', 'problem.photoMissing');
+  }
+  return bytes;
 }
 
 export default async function mediaRoutes(app, { ctx }) {
