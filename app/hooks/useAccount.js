@@ -6,6 +6,7 @@ import { accountKey } from '../context/persistedStore';
 import { currentUserId } from '../context/session';
 import { api } from '../service/api';
 import { discardDraftsOf } from '../service/drafts';
+import { discardOutboxOf } from '../service/outboxStorage';
 import { endSession } from '../service/session';
 import { useMe, useUpdateMe } from './useMe';
 
@@ -15,6 +16,7 @@ async function deleteAccount() {
   await api.delete('/me');
   await endSession();
   await discardDraftsOf(userId);
+  await discardOutboxOf(userId);
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.removeMany(keys.filter(key => key.startsWith(prefix)));
 }

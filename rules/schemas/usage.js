@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const USAGE_KEPT_DAYS = 90;
-export const USAGE_EVENTS = ['screen_view', 'link_shared'];
+export const USAGE_EVENTS = ['screen_view', 'link_shared', 'listing_published'];
 
 // Names only, so that no event can carry what somebody typed or where they are.
 export const usageEventSchema = z.strictObject({
