@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import gearText from '../locales/en/gear.js';
+import en from '../locales/en.js';
 import { CURRENCIES, MAX_PRICE } from './currencies.js';
 import { formatPrice } from './formatPrice.js';
 import { priceInputText, readPrice } from './readPrice.js';
@@ -84,7 +84,7 @@ test('prices are read as people type them', () => {
 
 test('a refusal names its cause', () => {
   for (const [currency, cause, texts] of REFUSED) {
-    assert.ok(gearText.priceProblem[cause], cause);
+    assert.ok(en.gear.priceProblem[cause], cause);
     for (const text of texts) {
       assert.deepEqual(
         readPrice(text, currency),
