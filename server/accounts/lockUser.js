@@ -12,3 +12,17 @@ export async function lockActingUser(tx, userId) {
   }
   return user;
 }
+
+/**
+ * Locks the acting user and another, lower id first, and returns the other's row.
+ * Holding both lets no block or deletion slip between a check and its write.
+ */
+export async function lockBothUsers(tx, userId, otherId) {
+  if (userId < otherId) {
+    await lockActingUser(tx, userId);
+    return lockRow(tx, 'users', otherId);
+  }
+  const other = await lockRow(tx, 'users', otherId);
+  await lockActingUser(tx, userId);
+  return other;
+}

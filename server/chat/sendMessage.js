@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MINUTE } from '../../rules/limits.js';
 import { spend } from '../db/rateLimit.js';
+import { lockBothUsers } from '../accounts/lockUser.js';
 import { inTransaction } from '../db/transaction.js';
 import { sendToUsers } from '../live/hub.js';
 import { attachUploads } from '../media/uploads.js';
@@ -8,7 +9,6 @@ import { found, Refusal } from '../refusal.js';
 import { presentMessage, selectMessages } from './messages.js';
 import {
   findParticipant,
-  lockPair,
   refuseIfBlocked,
   updateParticipant,
 } from './participants.js';
@@ -71,7 +71,9 @@ export const sendMessage = (ctx, senderId, draft) =>
   inTransaction(ctx, async tx => {
     const { conversationId, clientId } = draft;
     const sender = await findParticipant(tx, conversationId, senderId);
-    const other = sender && (await lockPair(tx, senderId, sender.other_id));
+    // The locks also keep `seq` and the unread total exact.
+    const other =
+      sender && (await lockBothUsers(tx, senderId, sender.other_id));
     const first = await findSent(tx, senderId, clientId);
     if (first) {
       return first;

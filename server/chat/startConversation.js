@@ -1,9 +1,10 @@
 import { HOUR } from '../../rules/limits.js';
 import { spend } from '../db/rateLimit.js';
+import { lockBothUsers } from '../accounts/lockUser.js';
 import { inTransaction } from '../db/transaction.js';
 import { findListing, openListing } from '../listings/visibility.js';
 import { found, Refusal } from '../refusal.js';
-import { lockPair, refuseIfBlocked } from './participants.js';
+import { refuseIfBlocked } from './participants.js';
 
 const START_LIMIT = {
   name: 'conversations',
@@ -52,7 +53,7 @@ export const startConversation = (ctx, starterId, { listingId, userId }) =>
     if (recipientId === starterId) {
       throw new Refusal('forbidden', { text: 'chat.refusal.yourself' });
     }
-    const recipient = found(await lockPair(tx, starterId, recipientId));
+    const recipient = found(await lockBothUsers(tx, starterId, recipientId));
     await refuseIfBlocked(tx, starterId, recipientId);
 
     const identity = listingId
