@@ -1,0 +1,8 @@
+export default {
+  feed: 'Feed',
+  map: 'Map',
+  post: 'Post',
+  messages: 'Messages',
+  profile: 'Profile',
+  withNew: '{{tab}}, {{count}} new',
+};

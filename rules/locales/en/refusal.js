@@ -1,0 +1,25 @@
+export default {
+  validation: 'Some details need another look.',
+  unauthorized: 'Please sign in.',
+  forbidden: 'You may not do this.',
+  not_found: 'This is not here, or no longer.',
+  blocked: 'You cannot contact this person.',
+  sold: 'This gear is no longer available.',
+  state: 'This listing cannot be changed that way now.',
+  limit: 'That was too much at once. Try again in a little while.',
+  too_large: 'That is too large to send.',
+  unavailable: 'The service is unavailable right now. Try again in a moment.',
+  internal: 'Something went wrong on our side.',
+  malformed: 'The request cannot be read. Send well-formed JSON.',
+  suspended: 'This account is suspended.',
+  mailDown: 'The e-mail could not be sent. Try again in a moment.',
+  photoStoreDown: 'Photos cannot be reached right now. Try again in a moment.',
+  codeTries: 'Too many wrong codes. Ask for a new one.',
+  codeWait: 'A code was sent a moment ago. Wait a little before asking again.',
+  postsPerDay: 'You can post {{max}} listings in 24 hours.',
+  activeListings:
+    'You can have {{max}} active listings. Pause one or mark it sold first.',
+  photoBytes: 'A photo can be at most {{megabytes}} MB.',
+  photoPixels:
+    'This photo has too many pixels. The limit is {{megapixels}} megapixels.',
+};
