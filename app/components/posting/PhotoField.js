@@ -1,37 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { MAX_PHOTOS } from '../../../rules/limits';
 import { useTheme } from '../../context/theme';
-import { pickPhotos } from '../../device/photos';
-import {
-  canOpenSystemSettings,
-  openSystemSettings,
-} from '../../device/systemSettings';
 import { useDraftUploads } from '../../hooks/useDraftPhotos';
-import { Banner, Card, Field, Icon, Text, Touchable } from '../shared';
+import { Card, Field, Icon, Text, Touchable } from '../shared';
+import { usePhotoPicker } from '../shared/usePhotoPicker';
 import useStyles from './PhotoField.styles';
 import PhotoTile from './PhotoTile';
-
-const SOURCES = { camera: 'camera-outline', library: 'images-outline' };
-
-function PickProblem({ source, code = 'unreadable' }) {
-  const { t } = useTranslation();
-  const denied = code === 'denied';
-  return (
-    <Banner
-      tone="warning"
-      text={t(denied ? `post.photos.denied.${source}` : `post.photos.${code}`)}
-      action={
-        denied &&
-        canOpenSystemSettings && {
-          title: t('post.photos.openSettings'),
-          onPress: openSystemSettings,
-        }
-      }
-    />
-  );
-}
 
 export default function PhotoField({
   draftId,
@@ -44,25 +19,17 @@ export default function PhotoField({
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { stateOf, retry } = useDraftUploads(draftId);
-  const [picking, setPicking] = useState(null);
-  const [pickProblem, setPickProblem] = useState(null);
   const room = MAX_PHOTOS - photos.length;
   const failure = photos.map(photo => stateOf(photo).error).find(Boolean);
   const without = photo => photos.filter(other => other !== photo);
 
-  async function pick(source) {
-    setPickProblem(null);
-    setPicking(source);
-    try {
-      const picked = await pickPhotos({ source, limit: room });
+  const { actions, picking, problem } = usePhotoPicker({
+    limit: room,
+    onPicked: picked =>
       change(now => ({
         photos: [...now.photos, ...picked.map(({ path }) => ({ path }))],
-      }));
-    } catch ({ code }) {
-      setPickProblem({ source, code });
-    }
-    setPicking(null);
-  }
+      })),
+  });
 
   const hint =
     photos.length > 1
@@ -99,12 +66,12 @@ export default function PhotoField({
           )}
           {room > 0 && (
             <View style={styles.sources}>
-              {Object.entries(SOURCES).map(([source, icon]) => (
+              {actions.map(({ id: source, icon, onPress }) => (
                 <Touchable
                   key={source}
                   aria-label={t(`post.photos.${source}`)}
                   disabled={Boolean(picking)}
-                  onPress={() => pick(source)}
+                  onPress={onPress}
                   style={[
                     styles.source,
                     photos.length === 0 && styles.firstSource,
@@ -124,7 +91,7 @@ export default function PhotoField({
             </View>
           )}
         </Field>
-        {pickProblem && <PickProblem {...pickProblem} />}
+        {problem}
       </Card>
     </View>
   );

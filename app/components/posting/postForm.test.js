@@ -120,7 +120,7 @@ test('a denied camera is explained, with a way to the settings', async () => {
   phone.setCameraPermission('denied');
   await press('Post');
   await press('Take photo');
-  await screen.findByText(/needs the camera to photograph your gear/);
+  await screen.findByText(/needs the camera to take a photo/);
   await press('Open settings');
   await waitFor(() => expect(phone.timesSettingsOpened()).toBe(1));
 });

@@ -88,18 +88,6 @@ export default {
     blocked:
       'Ein Foto ist noch nicht hochgeladen. Versuche es erneut oder entferne es.',
     gone: 'Ein Foto ist nicht mehr auf diesem Gerät. Entferne es und füge es neu hinzu.',
-    denied: {
-      camera:
-        'Kite Gear braucht die Kamera, um dein Material zu fotografieren. Erlaube sie in den Einstellungen oder wähle vorhandene Fotos.',
-      library:
-        'Kite Gear braucht Zugriff auf deine Fotos, um sie einer Anzeige hinzuzufügen. Erlaube ihn in den Einstellungen.',
-    },
-    openSettings: 'Einstellungen',
-    unavailable:
-      'Dieses Gerät hat keine nutzbare Kamera. Wähle vorhandene Fotos.',
-    unreadable:
-      'Diese Datei lässt sich nicht als Foto lesen. Wähle eine andere.',
-    too_large: 'Dieses Foto ist zu groß. Wähle ein anderes.',
   },
   draft: {
     untitled: 'Entwurf ohne Titel',

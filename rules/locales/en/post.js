@@ -83,16 +83,6 @@ export default {
     retryNamed: 'Retry photo {{number}}',
     blocked: 'A photo is not uploaded yet. Retry it or remove it.',
     gone: 'A photo is no longer on this device. Remove it and add it again.',
-    denied: {
-      camera:
-        'Kite Gear needs the camera to photograph your gear. Allow it in your settings, or choose photos you already have.',
-      library:
-        'Kite Gear needs access to your photos to add them to a listing. Allow it in your settings.',
-    },
-    openSettings: 'Open settings',
-    unavailable: 'This device has no camera to use. Choose photos instead.',
-    unreadable: 'That file cannot be read as a photo. Choose another.',
-    too_large: 'That photo is too large. Choose another.',
   },
   draft: {
     untitled: 'Untitled draft',

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pickPhotos } from '../../device/photos';
+import {
+  canOpenSystemSettings,
+  openSystemSettings,
+} from '../../device/systemSettings';
+import Banner from './Banner';
+
+const ICONS = { camera: 'camera-outline', library: 'images-outline' };
+
+function PickProblem({ source, code = 'unreadable' }) {
+  const { t } = useTranslation();
+  const denied = code === 'denied';
+  return (
+    <Banner
+      tone="warning"
+      text={t(denied ? `photo.denied.${source}` : `photo.${code}`)}
+      action={
+        denied &&
+        canOpenSystemSettings && {
+          title: t('photo.openSettings'),
+          onPress: openSystemSettings,
+        }
+      }
+    />
+  );
+}
+
+/**
+ * The camera and the library as `actions` that fit an ActionSheet, each with its
+ * name as `id`. `onPicked(photos)` gets at least one photo, and then owns their files.
+ * `picking` is the source in use. Draw `problem` somewhere: it says why a pick failed.
+ */
+export function usePhotoPicker({ limit = 1, onPicked }) {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(null);
+  const [failure, setFailure] = useState(null);
+
+  async function pick(source) {
+    setFailure(null);
+    setPicking(source);
+    const photos = await pickPhotos({ source, limit }).catch(({ code }) => {
+      setFailure({ source, code });
+      return [];
+    });
+    setPicking(null);
+    if (photos.length > 0) {
+      onPicked(photos);
+    }
+  }
+
+  return {
+    actions: Object.entries(ICONS).map(([id, icon]) => ({
+      id,
+      icon,
+      label: t(`photo.${id}`),
+      onPress: () => pick(id),
+    })),
+    picking,
+    problem: failure && <PickProblem {...failure} />,
+    dismissProblem: () => setFailure(null),
+  };
+}
