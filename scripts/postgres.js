@@ -1,11 +1,10 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { freePort } from '../server/testing/freePort.js';
 import { findProgram } from './programs.js';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
@@ -25,14 +24,6 @@ export function hasPostgis() {
     '--sharedir',
   ]);
   return existsSync(join(String(shared).trim(), 'extension/postgis.control'));
-}
-
-export async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 // PostgreSQL refuses to run as root.
