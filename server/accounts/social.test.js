@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { generateKeyPair } from 'jose';
 import { startServer } from '../testing/harness.js';
+import { socialToken, trustTestTokens } from '../testing/socialTokens.js';
 
 const NONCE = 'drawn-on-the-phone';
 const GOOD_CLAIMS = {
@@ -14,11 +15,7 @@ const GOOD_CLAIMS = {
   },
 };
 
-const providersKeys = await generateKeyPair('RS256');
 const otherKeys = await generateKeyPair('RS256');
-const published = createLocalJWKSet({
-  keys: [await exportJWK(providersKeys.publicKey)],
-});
 
 let server;
 before(async () => {
@@ -27,23 +24,15 @@ before(async () => {
     GOOGLE_IOS_CLIENT_ID: 'ios',
     APPLE_CLIENT_ID: 'app.kitegear',
   });
-  server.ctx.socialKeys = { google: published, apple: published };
+  trustTestTokens(server);
 });
 after(() => server.close());
 
-async function signIn(
-  provider,
-  claims,
-  { keys = providersKeys, ...body } = {},
-) {
-  const token = await new SignJWT({
-    sub: randomUUID(),
-    exp: Math.floor(Date.now() / 1000) + 600,
-    ...GOOD_CLAIMS[provider],
-    ...claims,
-  })
-    .setProtectedHeader({ alg: 'RS256' })
-    .sign(keys.privateKey);
+async function signIn(provider, claims, { keys, ...body } = {}) {
+  const token = await socialToken(
+    { ...GOOD_CLAIMS[provider], ...claims },
+    keys,
+  );
   return server.visitor.call('POST', '/auth/social', {
     provider,
     token,
@@ -94,6 +83,28 @@ test('Google’s tokens pass as its Android and iOS libraries hand them over', a
   for (const claims of [{ nonce: undefined }, { azp: 'ios' }]) {
     const { status } = await signIn('google', claims, { nonce: undefined });
     assert.equal(status, 200);
+  }
+});
+
+test('a token signs in once: in parallel, respelled, and up to its expiry', async () => {
+  for (const [provider, claims, nonce] of [
+    ['google', { azp: 'ios' }],
+    ['google', { nonce: undefined }],
+    ['apple', {}, NONCE],
+  ]) {
+    const token = await socialToken({
+      ...GOOD_CLAIMS[provider],
+      ...claims,
+      exp: Math.floor(server.clock.now() / 1000) + 120,
+    });
+    const send = async (text = token) =>
+      (await signIn(provider, {}, { token: text, nonce })).status;
+    const statuses = await Promise.all([send(), send(), send()]);
+    assert.deepEqual(statuses.sort(), [200, 400, 400]);
+    assert.equal(await send(`${token}==`), 400);
+    server.clock.advance(100_000);
+    await server.runJobs();
+    assert.equal(await send(), 400);
   }
 });
 

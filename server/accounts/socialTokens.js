@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { email } from '../../rules/schemas/account.js';
+import { spend } from '../db/rateLimit.js';
 import { invalid, Refusal } from '../refusal.js';
 
 // Apple sends its flags as booleans or as strings.
@@ -15,7 +16,7 @@ const PROVIDERS = {
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
     audience: ({ webClientId, iosClientId }) =>
       [webClientId, iosClientId].filter(Boolean),
-    // Google's iOS SDK draws and checks a nonce of its own, which the app never learns.
+    // The library takes no nonce: Android's tokens have none, and the iOS SDK checks its own.
     nonceFits: (claims, nonce, { iosClientId }) =>
       claims.nonce === nonce ||
       (!nonce && (claims.azp ?? claims.aud) === iosClientId),
@@ -49,6 +50,18 @@ const orOutage =
         : new Refusal('unavailable', { cause });
     });
 
+/** Refuses a token that was seen before, so a copy of a used one is worth nothing. */
+async function takeOnce(ctx, token, { exp }) {
+  const window = Math.ceil(exp * 1000) - ctx.clock.now();
+  // One signature can be spelled in several ways; what it signs cannot.
+  const signed = token.slice(0, token.lastIndexOf('.'));
+  await spend(ctx, { name: 'social token', max: 1, window }, signed).catch(
+    error => {
+      throw error.code === 'limit' ? refusedToken() : error;
+    },
+  );
+}
+
 /**
  * Verifies a provider's identity token. Returns `{provider, subject, email}`, where
  * `email` is null unless the provider vouches for it. `ctx.socialKeys` can stand in
@@ -76,6 +89,7 @@ export async function verifySocialToken(ctx, { provider, token, nonce }) {
   if (!nonceFits(claims, nonce ?? undefined, client)) {
     throw refusedToken();
   }
+  await takeOnce(ctx, token, claims);
   return {
     provider,
     subject: claims.sub,
