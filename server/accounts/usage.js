@@ -1,14 +1,14 @@
 import { DAY } from '../../rules/limits.js';
 import { USAGE_KEPT_DAYS } from '../../rules/schemas/usage.js';
 
-const oldestKept = clock => clock.now() - USAGE_KEPT_DAYS * DAY;
-
-/** Stores an event and drops those that have outlived their time. */
-export async function recordUsage({ db, clock }, userId, event) {
+export async function discardOldUsage({ db, clock }) {
   await db
     .deleteFrom('usage_events')
-    .where('created_at', '<', oldestKept(clock))
+    .where('created_at', '<', clock.now() - USAGE_KEPT_DAYS * DAY)
     .execute();
+}
+
+export async function recordUsage({ db, clock }, userId, event) {
   await db
     .insertInto('usage_events')
     .values({

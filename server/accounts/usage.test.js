@@ -29,8 +29,9 @@ test('events are counted, and dropped when their time is up', async () => {
   assert.deepEqual(await counts(), [
     { name: 'screen_view', screen: 'Map', count: 2, devices: 1 },
   ]);
-  server.clock.advance((USAGE_KEPT_DAYS + 1) * DAY);
-  await server.runJobs();
+  server.clock.advance((USAGE_KEPT_DAYS - 1) * DAY);
   await server.visitor.post('/usage', VIEW);
+  server.clock.advance(2 * DAY);
+  await server.runJobs();
   assert.equal((await counts())[0].count, 1);
 });
