@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { Header, Screen } from '../shared';
+import AboutSettings from './AboutSettings';
 import AccountSettings from './AccountSettings';
 import DisplaySettings from './DisplaySettings';
 import MailSettings from './MailSettings';
@@ -15,6 +16,7 @@ export default function SettingsScreen() {
       {me && <MailSettings me={me} />}
       <PrivacySettings />
       <AccountSettings me={me} />
+      <AboutSettings />
     </Screen>
   );
 }

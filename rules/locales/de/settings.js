@@ -43,6 +43,13 @@ export default {
     terms: 'Nutzungsbedingungen',
     privacy: 'Datenschutzerklärung',
   },
+  about: {
+    title: 'Über Kite Gear',
+    places: 'Orte und Regionen: GeoNames',
+    placesLicence: 'Bearbeitet, unter CC BY 4.0',
+    outlines: 'Küsten und Grenzen: Natural Earth',
+    outlinesLicence: 'Gemeinfrei',
+  },
   account: 'Konto',
   signOut: {
     action: 'Abmelden',

@@ -41,6 +41,13 @@ export default {
     terms: 'Terms of use',
     privacy: 'Privacy policy',
   },
+  about: {
+    title: 'About',
+    places: 'Towns and regions: GeoNames',
+    placesLicence: 'Adapted, under CC BY 4.0',
+    outlines: 'Coasts and borders: Natural Earth',
+    outlinesLicence: 'Public domain',
+  },
   account: 'Account',
   signOut: {
     action: 'Sign out',

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Row, RowGroup } from '../shared';
+
+const SOURCES = [
+  { name: 'places', icon: 'location', url: 'https://www.geonames.org' },
+  { name: 'outlines', icon: 'earth', url: 'https://www.naturalearthdata.com' },
+];
+
+/** Credits the public data that the app shows. */
+export default function AboutSettings() {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('settings.about.title')}>
+      {SOURCES.map(({ name, icon, url }) => (
+        <Row
+          key={name}
+          role="link"
+          icon={icon}
+          title={t(`settings.about.${name}`)}
+          subtitle={t(`settings.about.${name}Licence`)}
+          onPress={() => Linking.openURL(url)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
