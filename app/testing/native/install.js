@@ -47,6 +47,9 @@ jest.mock(
   () => require('./services').apple,
 );
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
 
 Object.assign(globalThis, networkGlobals);
 
