@@ -49,7 +49,7 @@ test('autolinking finds every library with native code', async () => {
 test('both projects start the component that the bundle registers', () => {
   const { name, displayName } = JSON.parse(readAppFile('app.json'));
   assert.ok(
-    readAppFile('ios/KiteGear/AppDelegate.swift').includes(
+    readAppFile('ios/KiteGear/SceneDelegate.swift').includes(
       `withModuleName: "${name}"`,
     ),
   );
@@ -63,6 +63,24 @@ test('both projects start the component that the bundle registers', () => {
     readAppFile('android/app/src/main/res/values/strings.xml').includes(
       displayName,
     ),
+  );
+});
+
+test('iOS starts in a scene, whose delegate Xcode compiles', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const compiled = captures(xcodeProject, /(\w+\.swift) in Sources \*\/,/g);
+  assert.deepEqual(
+    compiled.sort(),
+    readdirSync(path.join(APP, 'ios/KiteGear')).filter(file =>
+      file.endsWith('.swift'),
+    ),
+  );
+  const name = scene.UISceneDelegateClassName.split('.').at(-1);
+  assert.match(
+    readAppFile(`ios/KiteGear/${name}.swift`),
+    new RegExp(`class ${name}: .*UIWindowSceneDelegate`),
   );
 });
 
@@ -141,7 +159,7 @@ test('Google Maps, the icon font, links and Apple sign-in are set up', () => {
   assert.match(podfile, /react-native-maps\/Google[^]*use_native_modules!/);
   assert.match(
     readAppFile('ios/KiteGear/AppDelegate.swift'),
-    /provideAPIKey[^]*startReactNative/,
+    /didFinishLaunching[^]*provideAPIKey/,
   );
   assert.match(manifest, /com\.google\.android\.geo\.API_KEY/);
   assert.deepEqual(

@@ -24,14 +24,19 @@
         </intent>
     </queries>
 
+    <!--
+        No language of the app runs right to left, so an Arabic or Hebrew phone must not mirror it.
+        A library of the compressor allows backups, which without tools:replace stops the build.
+    -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsKey}" />
 
