@@ -3,16 +3,23 @@ import { dirname, join } from 'node:path';
 
 export const photoFolderIn = dataDir => join(dataDir, 'photos');
 
+async function syncFolder(path) {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
 export function diskStore(dataDir) {
   const pathOf = name => join(photoFolderIn(dataDir), name.slice(0, 2), name);
   return {
     async put(name, bytes) {
       const path = pathOf(name);
-      await mkdir(dirname(path), { recursive: true });
+      const madeFolder = await mkdir(dirname(path), { recursive: true });
       // The photo and its name are on the disk before the upload is acknowledged.
       await writeFile(path, bytes, { flush: true });
-      const folder = await open(dirname(path));
-      await folder.sync().finally(() => folder.close());
+      await syncFolder(dirname(path));
+      if (madeFolder) {
+        await Promise.all([photoFolderIn(dataDir), dataDir].map(syncFolder));
+      }
     },
     get: name =>
       readFile(pathOf(name)).catch(error =>

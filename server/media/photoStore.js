@@ -10,10 +10,11 @@ export const fileNamesOf = key => ({
 const asOutage =
   action =>
   (...args) =>
-    action(...args).catch(cause => {
+    action(...args).catch(error => {
       throw new Refusal('unavailable', {
         text: 'refusal.photoStoreDown',
-        cause,
+        // All that `fetch` itself says is "fetch failed".
+        cause: error.cause ?? error,
       });
     });
 

@@ -2,6 +2,8 @@ import { AwsClient } from 'aws4fetch';
 
 const TIMEOUT = 10_000;
 
+const reasonIn = bytes => /<Code>(\w+)<\/Code>/.exec(bytes)?.[1];
+
 /** `url` is https://key:secret@host/bucket. */
 export function s3Store({ url, region }) {
   const { username, password, origin, pathname } = new URL(url);
@@ -11,28 +13,43 @@ export function s3Store({ url, region }) {
     secretAccessKey: decodeURIComponent(password),
     service: 's3',
     region,
-    retries: 2,
   });
 
-  async function call(method, name, body) {
-    const response = await client.fetch(`${bucket}/${name}`, {
-      method,
-      body,
-      signal: AbortSignal.timeout(TIMEOUT),
-    });
+  async function attempt(name, request, signal) {
+    // The signal goes to `fetch`: one inside a Request can be lost to garbage collection.
+    const response = await fetch(
+      await client.sign(`${bucket}/${name}`, request),
+      { signal },
+    );
     const bytes = Buffer.from(await response.arrayBuffer());
     if (response.ok) {
       return bytes;
     }
-    if (response.status === 404 && method !== 'PUT') {
+    // A missing bucket is a 404 too, and must not pass for a deleted photo.
+    const reason = reasonIn(bytes);
+    if (reason === 'NoSuchKey' && request.method !== 'PUT') {
       return null;
     }
-    throw new Error(`The photo store answered ${response.status} to ${method}`);
+    throw new Error(
+      `The photo store answered ${request.method} with ${response.status} ${reason ?? response.statusText}`,
+    );
+  }
+
+  /** Tries twice within the timeout: stores drop idle connections and fail the odd call. */
+  function call(name, request) {
+    const signal = AbortSignal.timeout(TIMEOUT);
+    const send = () => attempt(name, request, signal);
+    return send().catch(send);
   }
 
   return {
-    put: (name, bytes) => call('PUT', name, bytes),
-    get: name => call('GET', name),
-    remove: name => call('DELETE', name),
+    put: (name, body) =>
+      call(name, {
+        method: 'PUT',
+        body,
+        headers: { 'content-type': 'image/jpeg' },
+      }),
+    get: name => call(name, { method: 'GET' }),
+    remove: name => call(name, { method: 'DELETE' }),
   };
 }
