@@ -20,11 +20,10 @@ export default function App() {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
             <StatusBar barStyle="light-content" />
-            <ToastHost>
-              <ConfirmProvider>
-                <Navigation />
-              </ConfirmProvider>
-            </ToastHost>
+            <ConfirmProvider>
+              <Navigation />
+            </ConfirmProvider>
+            <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

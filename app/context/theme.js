@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect } from 'react';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 import { THEMES } from '../constants/theme';
 import { useSettingsStore } from './settings';
 
@@ -9,6 +9,14 @@ export function ThemeProvider({ children }) {
   const appearance = useSettingsStore(settings => settings.appearance);
   const system = useColorScheme();
   const theme = THEMES[appearance === 'system' ? system : appearance];
+
+  // So that the system's own pickers, menus and share sheet match.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  }, [appearance]);
+
   return (
     <ThemeContext.Provider value={theme ?? THEMES.light}>
       {children}

@@ -12,6 +12,10 @@ import {
 
 const MOVE_MS = 350;
 const MARKER_DRAW_MS = 500;
+// iOS hands Google two corners. Neither may lie beyond a pole, and with more
+// than half the world between them Google would show the other half.
+const MAX_LAT = 85;
+const MAX_LNG_SPAN = 170;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
@@ -24,8 +28,11 @@ function regionAround(circle) {
   const { latSpan, lngSpan } = spanAround(circle);
   return {
     ...toCoordinate(circle),
-    latitudeDelta: latSpan,
-    longitudeDelta: lngSpan,
+    latitudeDelta: Math.min(
+      latSpan,
+      2 * Math.max(0, MAX_LAT - Math.abs(circle.lat)),
+    ),
+    longitudeDelta: Math.min(lngSpan, MAX_LNG_SPAN),
   };
 }
 
@@ -66,6 +73,7 @@ export function MapView({
   style,
 }) {
   const map = useRef(null);
+  const hasReported = useRef(false);
   const [ready, setReady] = useState(false);
   const target = useMoveTarget(ref);
   const { width } = useWindowDimensions();
@@ -86,23 +94,27 @@ export function MapView({
   }, [ready, target]);
 
   // The event's own region has no zoom, and on Android a wrong span across 180°.
-  function reportView() {
-    if (!onViewChange) {
+  async function reportView() {
+    if (!onViewChange || !map.current) {
       return;
     }
-    Promise.all([map.current.getCamera(), map.current.getMapBoundaries()]).then(
-      ([camera, bounds]) =>
-        onViewChange(
-          describeView({
-            southWest: toPoint(bounds.southWest),
-            northEast: toPoint(bounds.northEast),
-            center: toPoint(camera.center),
-            tileZoom: camera.zoom,
-          }),
-        ),
-      // The map was closed before it could answer.
-      () => {},
-    );
+    const [camera, bounds] = await Promise.all([
+      map.current.getCamera(),
+      map.current.getMapBoundaries(),
+      // The map may close before it can answer.
+    ]).catch(() => []);
+    // Android's map can be ready before it has a size, and then shows a point.
+    if (bounds && bounds.northEast.latitude > bounds.southWest.latitude) {
+      hasReported.current = true;
+      onViewChange(
+        describeView({
+          southWest: toPoint(bounds.southWest),
+          northEast: toPoint(bounds.northEast),
+          center: toPoint(camera.center),
+          tileZoom: camera.zoom,
+        }),
+      );
+    }
   }
 
   return (
@@ -133,6 +145,7 @@ export function MapView({
           setReady(true);
           reportView();
         }}
+        onMapLoaded={() => hasReported.current || reportView()}
         onRegionChangeComplete={reportView}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== 'marker-press') {

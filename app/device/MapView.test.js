@@ -72,3 +72,14 @@ test('markers and the map each get their own presses', async () => {
   expect(onMarker).toHaveBeenCalledTimes(1);
   expect(onPress.mock.calls).toEqual([[{ lat: 1, lng: 2 }]]);
 });
+
+test('a view of the whole world stays around its centre', async () => {
+  const centre = { lat: 25, lng: 0 };
+  const { view } = await showMap({
+    initialCenter: centre,
+    initialRadiusKm: 9000,
+  });
+  expect(view().center).toEqual(centre);
+  expect(view().west).toBeLessThan(-60);
+  expect(view().east).toBeGreaterThan(60);
+});

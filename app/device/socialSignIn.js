@@ -11,7 +11,12 @@ async function signInWithGoogle({ webClientId, iosClientId }) {
   // Otherwise Android reuses the last account without asking.
   await GoogleSignin.signOut();
   const { type, data } = await GoogleSignin.signIn();
-  return type === 'success' ? { token: data.idToken } : null;
+  if (type !== 'success') {
+    return null;
+  }
+  // The server takes a token once, so Android must not hand this one over again.
+  await GoogleSignin.clearCachedAccessToken(data.idToken).catch(console.warn);
+  return { token: data.idToken };
 }
 
 async function signInWithApple() {

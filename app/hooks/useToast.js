@@ -1,16 +1,18 @@
 import { AccessibilityInfo } from 'react-native';
-import { ALERT_TYPE, Toast } from 'react-native-alert-notification';
+import { useToastStore } from '../context/toasts';
 
-const show = type => text => {
-  Toast.show({ type, textBody: text, onPress: () => Toast.hide() });
+let count = 0;
+
+const show = tone => text => {
+  count += 1;
+  useToastStore.setState({ toast: { id: count, tone, text } });
   AccessibilityInfo.announceForAccessibility(text);
 };
 
 const toast = {
-  success: show(ALERT_TYPE.SUCCESS),
-  // The library's info icon turns into a plain disc when it is tinted.
-  info: show(ALERT_TYPE.WARNING),
-  error: show(ALERT_TYPE.DANGER),
+  success: show('success'),
+  info: show('info'),
+  error: show('error'),
 };
 
 export const useToast = () => toast;

@@ -30,9 +30,13 @@ export function watchConnection() {
     useConnectionStore.setState({ connected: isConnected !== false });
     probe();
   });
-  const appState = AppState.addEventListener('change', state =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appState = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') {
+      // iOS reports no change of network while the app is in the background.
+      NetInfo.refresh();
+    }
+  });
 
   return () => {
     clearInterval(timer);

@@ -56,6 +56,7 @@ export async function startServer(settings = {}) {
     url,
     visitor: clientOf({ handle: 0 }),
     signUp: profile => ask('signUp', profile).then(clientOf),
+    socialToken: claims => ask('socialToken', claims),
     clock: { advance: ms => ask('advanceClock', ms) },
     runJobs: () => ask('runJobs'),
     restart: changed => ask('restart', changed),

@@ -20,8 +20,18 @@ function roughly(minor, currency) {
   return Math.round(Number(minor.toPrecision(3)) / unit) * unit;
 }
 
+// On Hermes each toLocaleString builds a native formatter, and every card shows a distance.
+const numberFormats = new Map();
+function numberFormatOf(locale) {
+  if (!numberFormats.has(locale)) {
+    const formatter = new Intl.NumberFormat(locale);
+    numberFormats.set(locale, value => formatter.format(value));
+  }
+  return numberFormats.get(locale);
+}
+
 export function createFormat({ t, locale, units, currency, rates }) {
-  const number = value => value.toLocaleString(locale);
+  const number = numberFormatOf(locale);
   const inUnits = km => (units === 'mi' ? km / KM_PER_MILE : km);
   const length = km => `${number(Math.round(inUnits(km)))} ${units}`;
   const dateWith = options => time =>

@@ -1,3 +1,4 @@
+import './zod';
 import '../config/absoluteFillObject';
 import { AppRegistry } from 'react-native';
 import App from '../App';

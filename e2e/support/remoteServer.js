@@ -1,6 +1,10 @@
 // The test server as a child process. Jest cannot load the server itself, so
 // it calls the server's own test harness through this process's channel.
 import { startServer } from '../../server/testing/harness.js';
+import {
+  socialToken,
+  trustTestTokens,
+} from '../../server/testing/socialTokens.js';
 
 const server = await startServer(JSON.parse(process.argv[2]));
 const clients = [server.visitor];
@@ -19,6 +23,10 @@ const COMMANDS = {
     };
   },
   client: (handle, method, args) => clients[handle][method](...args),
+  socialToken(claims) {
+    trustTestTokens(server);
+    return socialToken(claims);
+  },
   advanceClock: ms => server.clock.advance(ms),
   runJobs: () => server.runJobs(),
   restart: settings => server.restart(settings),

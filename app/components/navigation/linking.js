@@ -1,8 +1,10 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { linkPrefixes } from '../../config/settings';
 
 export const linking = {
   prefixes: linkPrefixes(),
+  // Left to itself, the library drops a link that a busy phone takes 150 ms to report.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // The server keeps the browser's copy under /app/; phones open /l/:id and /u/:id.
     path: Platform.select({ web: 'app' }),

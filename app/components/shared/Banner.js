@@ -6,6 +6,7 @@ import useStyles from './Banner.styles';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
+import { useAnnounce } from './useAnnounce';
 
 const ICONS = {
   accent: 'information-circle',
@@ -24,10 +25,12 @@ export default function Banner({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnounce(isAlert && [title, text].filter(Boolean).join('. '));
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }, style]}
     >
       <Icon name={icon ?? ICONS[tone]} color={tone} />

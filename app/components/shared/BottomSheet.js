@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import useStyles from './BottomSheet.styles';
+import FormScroll from './FormScroll';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import Text from './Text';
 
+/** As high as its content, or if `tall` as high as there is room. */
 export default function BottomSheet({
   visible,
   title,
+  tall,
   onClose,
   footer,
   children,
@@ -21,16 +20,9 @@ export default function BottomSheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const paddingBottom = useKeyboardShown() ? 0 : bottom;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      visible={Boolean(visible)}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent label={title} visible={visible} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: top }]}
@@ -39,9 +31,9 @@ export default function BottomSheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={styles.outside}
+          style={[styles.outside, tall && styles.aboveTall]}
         />
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View style={[styles.sheet, tall && styles.tall, { paddingBottom }]}>
           <View style={styles.top}>
             <Text
               role="heading"
@@ -59,15 +51,12 @@ export default function BottomSheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScroll contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScroll>
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

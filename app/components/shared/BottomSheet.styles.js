@@ -12,6 +12,8 @@ export default themedStyles(({ colors, radius, size, space }) => ({
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.card,
   },
+  tall: { flexGrow: 1 },
+  aboveTall: { flexGrow: 0 },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { afterModalCloses } from '../../utils/afterModalCloses';
 import Button from './Button';
 import useStyles from './ConfirmDialog.styles';
+import Overlay from './Overlay';
 import Text from './Text';
 
 const ConfirmContext = createContext(null);
@@ -40,14 +41,7 @@ function ConfirmDialog({
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onAnswer(false)}
-    >
+    <Overlay visible transparent label={title} onClose={() => onAnswer(false)}>
       <View style={styles.backdrop}>
         <ScrollView
           testID="confirm-dialog"
@@ -74,6 +68,6 @@ function ConfirmDialog({
           </View>
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

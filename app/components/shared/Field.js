@@ -1,16 +1,18 @@
 import { View } from 'react-native';
 import useStyles from './Field.styles';
 import Text from './Text';
+import { useAnnounce } from './useAnnounce';
 
 /** The label above any input, and its error or hint below. */
-export default function Field({ label, hint, error, children, style }) {
+export default function Field({ ref, label, hint, error, children, style }) {
   const styles = useStyles();
+  useAnnounce(error);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} collapsable={false} style={[styles.field, style]}>
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       ) : (

@@ -31,6 +31,8 @@ export default themedStyles(({ colors, radius, size, space, type }) => ({
   },
   multiline: {
     minHeight: 104,
+    // Any higher, and a small phone could not show all of it above the keyboard.
+    maxHeight: 168,
     paddingVertical: space.md,
     textAlignVertical: 'top',
   },

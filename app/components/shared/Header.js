@@ -7,6 +7,7 @@ import GearIcon from './GearIcon';
 import useStyles from './Header.styles';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useBackButton } from './useBackButton';
 
 /** The blue bar. It starts with the `logo` on a tab's first screen, and elsewhere with Back or `close`. */
 export default function Header({
@@ -22,6 +23,7 @@ export default function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  useBackButton(onBack);
   const line = {
     color: 'onFill',
     numberOfLines: 1,

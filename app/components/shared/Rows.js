@@ -90,7 +90,8 @@ export function ToggleRow({ value, onChange, disabled, ...props }) {
       {...props}
       right={
         <Switch
-          aria-label={props.title}
+          // On phones this component ignores aria-label.
+          accessibilityLabel={props.title}
           value={Boolean(value)}
           onValueChange={onChange}
           disabled={disabled}

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/theme';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import FormScroll from './FormScroll';
 import useStyles from './Screen.styles';
 
 const BottomRoom = createContext(0);
@@ -29,21 +30,22 @@ export default function Screen({
   const keyboardShown = useKeyboardShown();
   const edge = (keyboardShown ? 0 : covered) + space.md;
   const room = footer ? space.lg : edge;
+  // A large Android screen turns whatever the manifest says, and its camera is then at one side.
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const column = [!wide && styles.column, padded && styles.padded];
 
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, sides]}>
       {header}
       <BottomRoom.Provider value={room}>
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, { paddingBottom: room }, style]}
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.body, column, style]}>{children}</View>
         )}

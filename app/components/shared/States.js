@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { useTheme } from '../../context/theme';
+import { View } from 'react-native';
 import Button from './Button';
 import GearIcon from './GearIcon';
 import Icon from './Icon';
+import Spinner from './Spinner';
 import useStyles from './States.styles';
 import Text from './Text';
 
@@ -65,14 +65,9 @@ export function ErrorState({ error, onRetry }) {
 
 export function LoadingState() {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { t } = useTranslation();
   return (
     <View style={styles.state}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.accent}
-      />
+      <Spinner />
     </View>
   );
 }

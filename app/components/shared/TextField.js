@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import Field from './Field';
 import useStyles from './Field.styles';
+import { KeepInView } from './FormScroll';
 
 export default function TextField({
   label,
@@ -19,8 +20,16 @@ export default function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const field = useRef(null);
+  const keepInView = useContext(KeepInView);
+
+  useEffect(
+    () => (focused ? keepInView?.(field.current) : undefined),
+    [focused, keepInView],
+  );
+
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field ref={field} label={label} hint={hint} error={error} style={style}>
       <View
         style={[
           styles.box,
@@ -44,6 +53,11 @@ export default function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
+          onContentSizeChange={
+            props.multiline && focused
+              ? () => keepInView?.(field.current)
+              : undefined
+          }
           {...props}
         />
         {right}

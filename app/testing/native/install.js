@@ -5,6 +5,7 @@ import './hermes';
 import '../../config/polyfills';
 import { networkGlobals } from './network';
 import { phone } from './phone';
+import { installSystem } from './system';
 
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { state } = require('./state');
@@ -52,6 +53,7 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 );
 
 Object.assign(globalThis, networkGlobals);
+installSystem();
 
 // A dropdown opens only once it knows where it is.
 nativeMethods.measureInWindow.mockImplementation(report =>

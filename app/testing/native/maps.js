@@ -12,6 +12,9 @@ const toLatitude = mercator =>
   Math.atan(Math.sinh(mercator * RADIANS)) / RADIANS;
 
 function cameraFor({ latitude, longitude, latitudeDelta, longitudeDelta }) {
+  if (Math.abs(latitude) + latitudeDelta / 2 > 90 || longitudeDelta > 180) {
+    throw new Error('Google Maps on iOS cannot show this region.');
+  }
   const tall = latitudeDelta / Math.cos(latitude * RADIANS);
   const degreesPerPoint = Math.max(longitudeDelta / WIDTH, tall / HEIGHT);
   return {

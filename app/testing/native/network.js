@@ -1,7 +1,6 @@
 // The phone's network, over real sockets. Node's own fetch stays as it is, so
 // that a test can reach the server while the phone is offline.
 import { readFile } from 'node:fs/promises';
-import { useSyncExternalStore } from 'react';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import NodeWebSocket from 'ws';
 import { state } from './state';
@@ -131,14 +130,9 @@ function onNetworkChange(listener) {
 /** @react-native-community/netinfo */
 export const netInfo = {
   configure() {},
-  fetch: async () => connection(),
-  refresh: async () => connection(),
+  refresh: async () => state.networkListeners.forEach(listener => listener()),
   addEventListener(listener) {
     listener(connection());
     return onNetworkChange(() => listener(connection()));
-  },
-  useNetInfo() {
-    useSyncExternalStore(onNetworkChange, () => state.online);
-    return connection();
   },
 };

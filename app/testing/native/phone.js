@@ -1,5 +1,6 @@
 // What a test can do to the phone that the app runs on.
 import { resetState, state } from './state';
+import { system } from './system';
 
 const cutConnections = () => [...state.connections].forEach(cut => cut());
 
@@ -12,6 +13,7 @@ const permissionSetter =
   };
 
 export const phone = {
+  ...system,
   setLocationPermission: permissionSetter('location'),
   setCameraPermission: permissionSetter('camera'),
   setTrackingPermission: permissionSetter('tracking'),
@@ -21,12 +23,15 @@ export const phone = {
     state.position = position;
   },
 
-  setOnline(online) {
+  /** With `unheard`, as iOS does to an app in the background. */
+  setOnline(online, { unheard = false } = {}) {
     state.online = online;
     if (!online) {
       cutConnections();
     }
-    state.networkListeners.forEach(listener => listener());
+    if (!unheard) {
+      state.networkListeners.forEach(listener => listener());
+    }
   },
 
   setLocale(languageTag, { metric = true } = {}) {
@@ -43,7 +48,7 @@ export const phone = {
     });
   },
 
-  /** What Google or Apple hand over next. With null, the user cancels. */
+  /** What Google or Apple hand over or throw next. With null, the user cancels. */
   setSocialToken(token) {
     state.socialToken = token;
   },

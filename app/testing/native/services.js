@@ -60,13 +60,21 @@ export const tracking = {
   requestTrackingPermission: onIos(() => prompt('tracking')),
 };
 
+function socialToken() {
+  if (state.socialToken instanceof Error) {
+    throw state.socialToken;
+  }
+  return state.socialToken;
+}
+
 export const google = {
   GoogleSignin: {
     configure() {},
     hasPlayServices: async () => true,
     signOut: async () => null,
+    clearCachedAccessToken: async () => null,
     signIn: async () =>
-      state.socialToken
+      socialToken()
         ? { type: 'success', data: { idToken: state.socialToken.token } }
         : { type: 'cancelled', data: null },
   },
@@ -79,7 +87,7 @@ export const apple = {
     Operation: { LOGIN: 1 },
     Scope: { EMAIL: 0 },
     async performRequest() {
-      if (!state.socialToken) {
+      if (!socialToken()) {
         throw Object.assign(new Error('Cancelled'), { code: '1001' });
       }
       return {

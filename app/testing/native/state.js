@@ -9,6 +9,7 @@ const fresh = () => ({
   online: true,
   locale: 'en-GB',
   metric: true,
+  screenReader: false,
   pickedPhotos: [],
   socialToken: null,
   keychain: new Map(),

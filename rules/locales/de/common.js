@@ -6,6 +6,7 @@ export default {
   clear: 'Leeren',
   close: 'Schließen',
   loading: 'Wird geladen',
+  noOption: 'Nichts passt. Versuch es mit weniger Buchstaben.',
   removeNamed: '{{name}} entfernen',
   retry: 'Erneut versuchen',
   search: 'Suchen',

@@ -6,6 +6,7 @@ export default {
   clear: 'Clear',
   close: 'Close',
   loading: 'Loading',
+  noOption: 'Nothing matches. Try fewer letters.',
   removeNamed: 'Remove {{name}}',
   retry: 'Try again',
   search: 'Search',

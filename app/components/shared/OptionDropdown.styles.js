@@ -1,9 +1,16 @@
+import { StatusBar } from 'react-native';
 import { themedStyles } from '../../context/theme';
 
 export default themedStyles(({ colors, radius, shadow, size, space }) => ({
-  anchor: { position: 'absolute', top: 0, left: 0, right: 0 },
+  anchor: {
+    position: 'absolute',
+    // The library adds Android's status bar, which an edge-to-edge window has counted already.
+    top: -(StatusBar.currentHeight ?? 0),
+    width: '100%',
+    height: '100%',
+  },
   unseen: { display: 'none' },
-  trigger: { height: size.control },
+  trigger: { flex: 1 },
   list: {
     overflow: 'hidden',
     borderRadius: radius.md,
@@ -11,8 +18,6 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => ({
     backgroundColor: colors.card,
     ...shadow.floating,
   },
-  searchList: { width: 300, maxHeight: 440 },
-  search: { margin: space.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -20,4 +25,5 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  label: { flex: 1 },
 }));
