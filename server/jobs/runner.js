@@ -17,9 +17,9 @@ export function createJobRunner(ctx, handlers) {
   const { db, clock, log } = ctx;
   const change = (job, values) =>
     db.updateTable('jobs').set(values).where('id', '=', job.id);
-  const remove = job =>
-    db.deleteFrom('jobs').where('id', '=', job.id).execute();
+  const remove = job => db.deleteFrom('jobs').where('id', '=', job.id);
   let round = Promise.resolve();
+  let unsavedOutcome;
   let timer;
   let stopped = false;
 
@@ -34,25 +34,36 @@ export function createJobRunner(ctx, handlers) {
     return numUpdatedRows > 0;
   }
 
+  /** Returns the statement that records how the job went. */
   async function perform(job) {
     const { run, every } = handlers[job.kind];
     try {
       await run(ctx, JSON.parse(job.payload));
     } catch (error) {
       const givingUp = !every && job.attempts >= MAX_ATTEMPTS;
-      log.error({ err: error, job: job.kind, givingUp }, 'a job failed');
+      log.error(
+        { err: error.cause ?? error, job: job.kind, givingUp },
+        'a job failed',
+      );
       return givingUp
         ? remove(job)
         : change(job, {
             run_at: clock.now() + retryDelay(job.attempts),
-          }).execute();
+          });
     }
     return every
-      ? change(job, { run_at: clock.now() + every, attempts: 0 }).execute()
+      ? change(job, { run_at: clock.now() + every, attempts: 0 })
       : remove(job);
   }
 
+  // An outcome is kept through a database outage, or a sent mail would go out again.
+  async function saveOutcome() {
+    await unsavedOutcome?.execute();
+    unsavedOutcome = null;
+  }
+
   async function drain() {
+    await saveOutcome();
     while (!stopped) {
       const due = await db
         .selectFrom('jobs')
@@ -68,7 +79,8 @@ export function createJobRunner(ctx, handlers) {
       }
       for (const job of due) {
         if (!stopped && (await claim(job))) {
-          await perform(job);
+          unsavedOutcome = await perform(job);
+          await saveOutcome();
           // SQLite answers without yielding, so requests need their turn here.
           await new Promise(setImmediate);
         }

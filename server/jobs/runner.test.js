@@ -40,3 +40,20 @@ test('jobs run once across runners, again after a failure, and never after a rol
   await runAll();
   assert.deepEqual(done.sort(), ['flaky', 'later', 'unique']);
 });
+
+test('a job is not run again because the database failed as it ended', async t => {
+  const { ctx, clock, close } = await startServer({ LOG_LEVEL: 'silent' });
+  t.after(close);
+  const renameTable = (from, to) =>
+    ctx.db.schema.alterTable(from).renameTo(to).execute();
+  const run = t.mock.fn();
+  run.mock.mockImplementationOnce(() => renameTable('jobs', 'jobs_away'));
+  const runner = createJobRunner(ctx, { note: { run } });
+
+  await enqueue(ctx, 'note');
+  await runner.runDue();
+  await renameTable('jobs_away', 'jobs');
+  clock.advance(10 * MINUTE);
+  await runner.runDue();
+  assert.equal(run.mock.callCount(), 1);
+});

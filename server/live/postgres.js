@@ -6,6 +6,8 @@ const CHANNEL = 'kitegear';
 // NOTIFY takes under 8000 bytes, and a message can be longer.
 const PIECE_LENGTH = 7000;
 const RECONNECT_DELAY = 500;
+// A listener never writes, so only probes show that its host is gone. The system's default is two hours.
+const PROBE_AFTER = 10_000;
 
 /** PostgreSQL delivers one transaction's pieces together and in order, at its commit. */
 export async function notifyPostgres(db, topic, detail) {
@@ -32,6 +34,7 @@ export async function listenToPostgres(connectionString, hub, log) {
     client = new pg.Client({
       connectionString,
       keepAlive: true,
+      keepAliveInitialDelayMillis: PROBE_AFTER,
       connectionTimeoutMillis: 5000,
     });
     client.on('error', error =>
@@ -47,7 +50,10 @@ export async function listenToPostgres(connectionString, hub, log) {
       }
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    await client.query(`listen ${CHANNEL}`).catch(async error => {
+      await client.end();
+      throw error;
+    });
     client.once('end', listenAgain);
   }
 
