@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { GEAR_LOOKS } from './gearLooks';
 
 // Fills that carry white text, the same in both modes.
 const fills = {
@@ -62,17 +63,6 @@ const dark = {
   wantedSoft: '#272650',
 };
 
-const GEAR_COLORS = {
-  kite: ['#E11D48', '#FB7185'],
-  board: ['#C96A05', '#FBBF24'],
-  bar: ['#7C3AED', '#A78BFA'],
-  harness: ['#059669', '#34D399'],
-  wing: ['#0284C7', '#38BDF8'],
-  foil: ['#4F46E5', '#A5B4FC'],
-  wetsuit: ['#0F766E', '#2DD4BF'],
-  accessory: ['#C026D3', '#E879F9'],
-};
-
 const fontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, Roboto, sans-serif',
 });
@@ -115,9 +105,9 @@ const theme = (colors, isDark) => ({
   isDark,
   colors,
   gearColors: Object.fromEntries(
-    Object.entries(GEAR_COLORS).map(([category, [onLight, onDark]]) => [
+    Object.entries(GEAR_LOOKS).map(([category, look]) => [
       category,
-      isDark ? onDark : onLight,
+      isDark ? look.dark : look.light,
     ]),
   ),
 });
