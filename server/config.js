@@ -1,8 +1,12 @@
+import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { email } from '../rules/schemas/account.js';
 import { SetupError } from './refusal.js';
 
+export const VERSION = createRequire(import.meta.url)(
+  '../package.json',
+).version;
 export const DEMO_MODERATOR = 'moderator@demo.example';
 
 const LOOPBACK_HOST = /^(localhost|::1|127(\.\d+){3})$/;
@@ -16,7 +20,23 @@ const NEEDED_IN_PRODUCTION = [
 const url = (protocol, example) =>
   z.url({ protocol, error: `must be a URL such as ${example}` }).optional();
 const webUrl = url(/^https?$/, 'https://gear.example.com');
-const count = fallback => z.coerce.number().int().min(1).default(fallback);
+const whole = (min, max) =>
+  z.coerce
+    .number(`must be a whole number from ${min} to ${max}`)
+    .int()
+    .min(min)
+    .max(max);
+const count = fallback => whole(1, 1e9).default(fallback);
+const proxy = z.union(
+  [
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  ],
+  'must list addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8',
+);
 const listOf = item =>
   z
     .string()
@@ -25,7 +45,7 @@ const listOf = item =>
     .pipe(z.array(item));
 
 const SETTINGS = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: whole(0, 65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   WEB_DIR: z.string().default(resolve(import.meta.dirname, '../dist/app')),
@@ -52,8 +72,11 @@ const SETTINGS = z.object({
   MAX_POSTS_PER_DAY: count(10),
   MAX_ACTIVE_LISTINGS: count(50),
   RATES_FILE: z.string().optional(),
-  TRUST_PROXY: listOf(z.string()),
-  S3_URL: url(/^https?$/, 'https://key:secret@s3.example.com/bucket'),
+  TRUST_PROXY: listOf(proxy),
+  S3_URL: url(/^https?$/, 'https://key:secret@s3.example.com/bucket').refine(
+    given => !given || /^\w+:\/\/[^/]+:[^/]+@[^/]+\/[^/]/.test(given),
+    'must hold a key, a secret and a bucket, with any "/" in the secret as %2F',
+  ),
   S3_REGION: z.string().default('us-east-1'),
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
@@ -80,7 +103,9 @@ function readSettings(env, local) {
     ...(error?.issues ?? []).map(issue => `${issue.path[0]}: ${issue.message}`),
   ];
   if (faults.length > 0) {
-    throw new SetupError(`Check the settings:\n  ${faults.join('\n  ')}`);
+    throw new SetupError(
+      `Check the settings:\n  ${[...new Set(faults)].join('\n  ')}`,
+    );
   }
   return data;
 }

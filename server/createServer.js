@@ -3,6 +3,22 @@ import { JOBS, ROUTES } from './features.js';
 import { createFastify, prepareApp } from './http/createApp.js';
 import { createJobRunner } from './jobs/runner.js';
 import { closeContext, openContext } from './openContext.js';
+import { explainListenError } from './setupErrors.js';
+
+const DRAINING_TIME = 10_000;
+
+/** Lets requests in flight finish, and cuts off those that take too long. */
+async function drain(app) {
+  // Node closes only the connections that are idle when the closing begins.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const cutOff = setTimeout(() => {
+    app.log.warn('cutting off the connections that are still open');
+    app.server.closeAllConnections();
+  }, DRAINING_TIME);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(cutOff);
+}
 
 /** Builds the server, for tests and production alike. `listen` returns its address. */
 export async function createServer({
@@ -26,16 +42,18 @@ export async function createServer({
       if (config.demo) {
         await seedDemo(ctx);
       }
-      const address = await app.listen({
-        port: config.port,
-        host: config.host,
-      });
+      const address = await app
+        .listen({
+          port: config.port,
+          host: config.host,
+        })
+        .catch(error => Promise.reject(explainListenError(error, config)));
       config.publicUrl ??= address;
       await jobs.start();
       return address;
     },
     async close() {
-      await Promise.all([app.close(), jobs.stop()]);
+      await Promise.all([drain(app), jobs.stop()]);
       await closeContext(ctx);
     },
   };

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { createRequire } from 'node:module';
 import { createAccessTokens } from './accounts/accessTokens.js';
+import { VERSION } from './config.js';
 import { connect } from './db/connect.js';
 import { settleFact } from './db/facts.js';
-import { migrate } from './db/migrate.js';
+import { migrate, migrationsOf, refuseNewer } from './db/migrate.js';
 import { createMailer } from './jobs/mailer.js';
 import { openHub } from './live/hub.js';
 import { openPhotoStore } from './media/photoStore.js';
@@ -11,8 +11,7 @@ import { openGazetteer } from './places/gazetteer.js';
 import { loadRates } from './rates.js';
 import { SetupError } from './refusal.js';
 import { prepareSearch } from './search/sync.js';
-
-const { version } = createRequire(import.meta.url)('../package.json');
+import { explainDatabaseError } from './setupErrors.js';
 
 const WRONG_MODE = {
   local:
@@ -29,19 +28,29 @@ async function checkMode(ctx) {
   }
 }
 
+// The checks come before the migrations, so that a refused database stays as it was.
+async function prepareDatabase(ctx) {
+  const done = await migrationsOf(ctx.db);
+  await refuseNewer(done);
+  if (done.length > 0) {
+    await checkMode(ctx);
+  }
+  await migrate(ctx.db);
+  await checkMode(ctx);
+}
+
 /** Opens everything that logic needs. Every logic function takes this context first. */
 export async function openContext({ config, clock, log }) {
   const ctx = {
     config,
     clock,
     log,
-    version,
+    version: VERSION,
     rates: await loadRates(config),
-    db: connect(config, log),
   };
   try {
-    await migrate(ctx.db);
-    await checkMode(ctx);
+    ctx.db = connect(config, log);
+    await prepareDatabase(ctx);
     ctx.secret =
       config.authSecret ??
       (await settleFact(ctx, 'localSecret', randomBytes(32).toString('hex')));
@@ -54,12 +63,12 @@ export async function openContext({ config, clock, log }) {
     return ctx;
   } catch (error) {
     await closeContext(ctx);
-    throw error;
+    throw explainDatabaseError(error, config);
   }
 }
 
 export async function closeContext({ hub, gazetteer, db }) {
   await hub?.close();
   gazetteer?.close();
-  await db.destroy();
+  await db?.destroy();
 }

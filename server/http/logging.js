@@ -1,8 +1,24 @@
+// Drivers and plugins quote addresses, URLs and refused values in their messages.
+const PRIVATE_PARTS = [
+  [/[^\s<>/]+@[^\s<>/]+/g, '[address]'],
+  [/\?\S+/g, '?[query]'],
+  [/(?<=: |value |, |\.\.\.)".*"/g, '[value]'],
+];
+
+const scrub = text =>
+  PRIVATE_PARTS.reduce(
+    (rest, [part, label]) => rest.replace(part, label),
+    String(text),
+  );
+
 /** Fastify's logger, kept free of coordinates, codes, tokens, addresses and message text. */
 export const loggerOptions = ({ logLevel }, stream) => ({
   level: logLevel,
   stream,
+  // The socket plugin logs the whole URL of a handshake on a wrong path.
+  redact: { paths: ['path'], remove: true },
   serializers: {
+    msg: scrub,
     // The route's pattern, since a real URL can hold any of those.
     req: request => ({
       method: request.method,
@@ -13,7 +29,7 @@ export const loggerOptions = ({ logLevel }, stream) => ({
     err: error => ({
       type: error.name,
       code: error.code,
-      stack: error.stack?.replace(/[^\s<>/]+@[^\s<>/]+/g, '[address]'),
+      stack: error.stack && scrub(error.stack),
     }),
   },
 });
