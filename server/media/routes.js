@@ -1,35 +1,15 @@
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { HOUR, MAX_PHOTO_BYTES } from '../../rules/limits.js';
+import { HOUR } from '../../rules/limits.js';
 import { spend } from '../db/rateLimit.js';
-import { found, invalid, Refusal } from '../refusal.js';
-import { processPhoto } from './processPhoto.js';
+import { found } from '../refusal.js';
+import { FORM_LIMITS, receivePhoto } from './receivePhoto.js';
 import { isPublicUpload, saveUpload } from './uploads.js';
 
 const UPLOAD_LIMIT = { name: 'uploads', max: 300, window: HOUR };
 
-async function readUpload(request) {
-  const part = await request.file().catch(() => null);
-  const bytes =
-    part?.fieldname === 'file' && (await part.toBuffer().catch(() => null));
-  // `toBuffer` does not always notice that the limit cut the file short.
-  if (part?.file.truncated) {
-    throw new Refusal('too_large', {
-      field: 'file',
-      text: 'refusal.photoBytes',
-      values: { megabytes: MAX_PHOTO_BYTES / 2 ** 20 },
-    });
-  }
-  if (!bytes) {
-    throw invalid('file', 'problem.photoMissing');
-  }
-  return bytes;
-}
-
 export default async function mediaRoutes(app, { ctx }) {
-  await app.register(multipart, {
-    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1000 },
-  });
+  await app.register(multipart, { limits: FORM_LIMITS });
 
   app.post(
     '/media',
@@ -44,7 +24,7 @@ export default async function mediaRoutes(app, { ctx }) {
       const photo = await saveUpload(
         ctx,
         request.userId,
-        await processPhoto(await readUpload(request)),
+        await receivePhoto(request),
       );
       return reply.code(201).send(photo);
     },

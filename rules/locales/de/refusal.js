@@ -12,6 +12,7 @@ export default {
     'Der Dienst ist gerade nicht erreichbar. Versuche es gleich noch einmal.',
   internal: 'Bei uns ist etwas schiefgegangen.',
   malformed: 'Die Anfrage ist nicht lesbar. Sende gültiges JSON.',
+  unreadable: 'Die Anfrage ist kein gültiges HTTP oder kam zu langsam.',
   suspended: 'Dieses Konto ist gesperrt.',
   mailDown:
     'Die E-Mail konnte nicht gesendet werden. Versuche es gleich noch einmal.',
@@ -24,6 +25,7 @@ export default {
   activeListings:
     'Du kannst {{max}} aktive Anzeigen haben. Pausiere zuerst eine oder markiere sie als verkauft.',
   photoBytes: 'Ein Foto darf höchstens {{megabytes}} MB groß sein.',
+  photoSide: 'Ein Foto darf höchstens {{pixels}} Pixel hoch oder breit sein.',
   photoPixels:
     'Dieses Foto hat zu viele Pixel. Die Grenze liegt bei {{megapixels}} Megapixeln.',
 };

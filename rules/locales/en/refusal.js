@@ -11,6 +11,7 @@ export default {
   unavailable: 'The service is unavailable right now. Try again in a moment.',
   internal: 'Something went wrong on our side.',
   malformed: 'The request cannot be read. Send well-formed JSON.',
+  unreadable: 'The request is not well-formed HTTP, or came too slowly.',
   suspended: 'This account is suspended.',
   mailDown: 'The e-mail could not be sent. Try again in a moment.',
   photoStoreDown: 'Photos cannot be reached right now. Try again in a moment.',
@@ -20,6 +21,7 @@ export default {
   activeListings:
     'You can have {{max}} active listings. Pause one or mark it sold first.',
   photoBytes: 'A photo can be at most {{megabytes}} MB.',
+  photoSide: 'A photo can be at most {{pixels}} pixels long or wide.',
   photoPixels:
     'This photo has too many pixels. The limit is {{megapixels}} megapixels.',
 };
