@@ -20,6 +20,8 @@ export const TEXT_LENGTH = {
   placeName: { min: 1, max: 120 },
   displayName: { min: 2, max: 40 },
   bio: { max: 500 },
+  phone: { max: 30 },
+  website: { max: 200 },
   message: { max: 2000 },
   note: { max: 500 },
   query: { max: 200 },

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { CODE_LENGTH, TEXT_LENGTH } from '../limits.js';
 import { LANGUAGES } from '../locales/index.js';
-import { optionalText, place, text, uploadKey } from './fields.js';
+import {
+  optionalText,
+  place,
+  plainCharacters,
+  text,
+  uploadKey,
+} from './fields.js';
 
 export const USER_KINDS = ['rider', 'school', 'shop'];
 export const NOTIFICATION_KINDS = [
@@ -14,30 +20,33 @@ export const isBusiness = kind => kind !== 'rider';
 
 export const email = z
   .string()
-  .trim()
+  .overwrite(plainCharacters)
   .toLowerCase()
-  .max(254)
+  // The patterns below take long on a long text.
+  .max(254, { abort: true })
   .regex(z.regexes.html5Email, 'problem.email')
   .regex(/@.+\../, 'problem.email');
 
 const code = z
   .string()
   .max(40)
-  .transform(typed => typed.replace(/[\s-]/g, ''))
+  .transform(typed => plainCharacters(typed).replace(/[\s-]/g, ''))
   .refine(
     digits => new RegExp(`^\\d{${CODE_LENGTH}}$`).test(digits),
     'problem.codeShape',
   );
 
-const phone = optionalText({ max: 30 }).refine(
-  typed =>
-    !typed ||
-    (/^\+?[\d\s()./-]+$/.test(typed) && /^(\D*\d){6,15}\D*$/.test(typed)),
-  'problem.phone',
-);
+const phone = optionalText(TEXT_LENGTH.phone)
+  .transform(typed => typed && plainCharacters(typed))
+  .refine(
+    typed =>
+      !typed ||
+      (/^\+?[\d\s()./-]+$/.test(typed) && /^(\D*\d){6,15}\D*$/.test(typed)),
+    'problem.phone',
+  );
 
 // People type "example.com". Any scheme but http(s) is refused.
-const website = optionalText({ max: 200 })
+const website = optionalText(TEXT_LENGTH.website)
   .transform(typed => {
     if (!typed) {
       return typed;

@@ -5,14 +5,24 @@ import { TEXT_LENGTH } from '../limits.js';
 const isStorable = text =>
   !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 
-/** Trimmed text of a length from TEXT_LENGTH. */
+const looksBlank = text => !/[^\s\p{Cf}\u2800\u3164]/u.test(text);
+
+/** Trimmed text of a length from TEXT_LENGTH. Text that shows nothing counts as empty. */
 export const text = ({ min = 0, max }) =>
   z
     .string()
-    .trim()
+    .overwrite(typed => (looksBlank(typed) ? '' : typed.trim()))
     .min(min)
     .max(max)
     .refine(isStorable, 'problem.unreadableText');
+
+/** An address, number or code without what pasting and wide keyboards bring along. */
+export const plainCharacters = typed =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .trim();
 
 /** Text that may be left out; blank counts as null. */
 export const optionalText = length =>
@@ -40,13 +50,24 @@ export const place = z.object({
   lng: longitude,
 });
 
-/** A number in a query string, where a blank must not count as 0. */
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
+/** A number in a query string. "4,5" is 4.5; "1,500" could be either and is refused. */
 export const queryNumber = (schema = z.number()) =>
-  z.preprocess(
-    value =>
-      typeof value === 'string' && value.trim() ? Number(value) : value,
-    schema,
-  );
+  z.preprocess((value, context) => {
+    if (typeof value !== 'string') {
+      return value;
+    }
+    const digits = value.trim().replace(/,(?!\d{3}$)(?=\d)/, '.');
+    if (!DECIMAL.test(digits)) {
+      context.addIssue({
+        code: 'custom',
+        message: 'problem.number',
+        continue: false,
+      });
+    }
+    return Number(digits);
+  }, schema);
 
 export const cursor = z.string().max(300);
 export const pageQuery = z.object({ cursor: cursor.optional() });

@@ -1,23 +1,8 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, test } from 'node:test';
-import { TARIFA } from '../testing/client.js';
-import { startServer } from '../testing/harness.js';
+import { test } from 'node:test';
+import { ana, ben, codeOf, server } from '../testing/twoRiders.js';
 import { connectSocket } from '../testing/socket.js';
 
-let server;
-let ana;
-let ben;
-before(async () => {
-  server = await startServer({ MAX_POSTS_PER_DAY: '50' });
-});
-after(() => server.close());
-beforeEach(async () => {
-  ana = await server.signUp({ displayName: 'Ana', homeSpot: TARIFA });
-  ben = await server.signUp({ displayName: 'Ben' });
-});
-
-const codeOf = async (client, ...request) =>
-  (await client.call(...request)).body.code;
 const ratingsPath = listing => `/listings/${listing.id}/ratings`;
 const pendingOf = async user =>
   (await user.getAll('/me/ratings/pending')).map(deal => deal.person.id);

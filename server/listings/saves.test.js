@@ -1,23 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, test } from 'node:test';
+import { test } from 'node:test';
 import { MAX_SAVES } from '../../rules/schemas/people.js';
-import { TARIFA } from '../testing/client.js';
-import { startServer } from '../testing/harness.js';
-
-let server;
-let ana;
-let ben;
-before(async () => {
-  server = await startServer({ MAX_POSTS_PER_DAY: '50' });
-});
-after(() => server.close());
-beforeEach(async () => {
-  ana = await server.signUp({ displayName: 'Ana', homeSpot: TARIFA });
-  ben = await server.signUp({ displayName: 'Ben' });
-});
-
-const codeOf = async (client, ...request) =>
-  (await client.call(...request)).body.code;
+import { ana, ben, codeOf, server } from '../testing/twoRiders.js';
 
 test('parallel saves count once each, and are no edit', async () => {
   const { id, updatedAt } = await ana.publish();

@@ -1,27 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, before, beforeEach, test } from 'node:test';
+import { test } from 'node:test';
 import { MAX_BLOCKS, MAX_FOLLOWS } from '../../rules/schemas/people.js';
 import { findOrCreateUser, updateUser } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
 import { TARIFA } from '../testing/client.js';
-import { startServer } from '../testing/harness.js';
+import { ana, ben, codeOf, server } from '../testing/twoRiders.js';
 import { addBlock } from './blocks.js';
 import { follow } from './follows.js';
 
-let server;
-let ana;
-let ben;
-before(async () => {
-  server = await startServer({ MAX_POSTS_PER_DAY: '50' });
-});
-after(() => server.close());
-beforeEach(async () => {
-  ana = await server.signUp({ displayName: 'Ana', homeSpot: TARIFA });
-  ben = await server.signUp({ displayName: 'Ben' });
-});
-
-const codeOf = async (client, ...request) =>
-  (await client.call(...request)).body.code;
 const idsAt = async (client, path, query) =>
   (await client.getAll(path, query)).map(item => item.id);
 

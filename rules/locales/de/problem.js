@@ -9,6 +9,7 @@ export default {
   bigNumber: 'Der Wert darf höchstens {{max}} sein.',
   smallList: 'Füge mindestens {{min}} hinzu.',
   bigList: 'Füge höchstens {{max}} hinzu.',
+  number: 'Gib eine Zahl wie 1500 oder 4,5 ein, ohne Tausendertrennzeichen.',
   wholeNumber: 'Hier wird eine ganze Zahl erwartet.',
   unreadableText:
     'Der Text enthält ein Zeichen, das sich nicht speichern lässt.',

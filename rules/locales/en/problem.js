@@ -9,6 +9,7 @@ export default {
   bigNumber: 'This must be at most {{max}}.',
   smallList: 'Add at least {{min}}.',
   bigList: 'Add at most {{max}}.',
+  number: 'Enter a number such as 1500 or 4.5, with no thousands separator.',
   wholeNumber: 'This must be a whole number.',
   unreadableText: 'This holds a character that cannot be stored.',
   cursor: 'This page marker is not one of ours. Start from the first page.',
