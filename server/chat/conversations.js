@@ -2,10 +2,12 @@ import { PERSON_COLUMNS, presentPerson } from '../accounts/presentUser.js';
 import { pageNewestFirst } from '../db/paging.js';
 import { isoTime } from '../db/values.js';
 import { presentListing, selectListings } from '../listings/presentListing.js';
-import { findListing } from '../listings/visibility.js';
+import { openListing } from '../listings/visibility.js';
 import { idsHiddenFrom } from '../people/blocks.js';
 import { found, Refusal } from '../refusal.js';
 import { previewOf } from './messages.js';
+
+const MAX_ENQUIRERS = 200;
 
 const selectConversations = ({ db }, userId) =>
   db
@@ -101,9 +103,9 @@ export async function listConversations(ctx, userId, { cursor }) {
   return { items: await presentConversations(ctx, userId, rows), nextCursor };
 }
 
-/** The people who wrote to the owner about a listing, latest first. */
+/** The people who last wrote to the owner about a listing, latest first. */
 export async function listEnquirers(ctx, userId, listingId) {
-  if (found(await findListing(ctx, listingId)).owner_id !== userId) {
+  if ((await openListing(ctx, listingId, userId)).owner_id !== userId) {
     throw new Refusal('forbidden');
   }
   const hiddenIds = await idsHiddenFrom(ctx, userId);
@@ -111,6 +113,7 @@ export async function listEnquirers(ctx, userId, listingId) {
     .where('listing_id', '=', listingId)
     .where('last_seq', '>', 0)
     .orderBy('active_at', 'desc')
+    .limit(MAX_ENQUIRERS)
     .execute();
   return {
     items: rows

@@ -46,6 +46,12 @@ export async function connectSocket(server, user, options) {
     /** The data of the first frame of this event that has not been returned yet. */
     next: async event => (await take(frame => frame.event === event)).data,
 
+    /** The next frame that answers one of ours, whichever it is. */
+    nextAnswer: () =>
+      take(({ event }) =>
+        ['message:ack', 'message:error', 'pong'].includes(event),
+      ),
+
     /** Sends a message and returns the answer's data: `{message}` or `{code}`. */
     async send(data) {
       const { clientId = randomUUID() } = data;
@@ -79,3 +85,17 @@ export async function say(server, user, conversationId, content) {
   }
   return answer.message;
 }
+
+/** The HTTP status that a handshake with this token gets; 101 is a success. */
+export const shakeHands = (server, token) =>
+  new Promise((resolve, reject) => {
+    const socket = new WebSocket(socketUrl(server), token && ['bearer', token]);
+    socket.on('error', reject);
+    socket.on('open', () => {
+      resolve(101);
+      socket.close();
+    });
+    socket.on('unexpected-response', (request, response) =>
+      resolve(response.resume().statusCode),
+    );
+  });
