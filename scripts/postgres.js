@@ -77,7 +77,9 @@ export async function startPostgres({ settings = {} } = {}) {
     halt,
     resume,
     async stop() {
-      await halt('immediate');
+      if (existsSync(join(folder, 'data/postmaster.pid'))) {
+        await halt('immediate');
+      }
       await rm(folder, { recursive: true, force: true });
     },
   };

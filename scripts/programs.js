@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 export const ROOT = join(import.meta.dirname, '..');
@@ -18,3 +19,16 @@ export const succeeds = (command, env = {}) =>
     stdio: 'inherit',
     env: { ...process.env, ...env },
   }).status === 0;
+
+export const CONCURRENCY = Math.max(1, Math.floor(availableParallelism() / 2));
+
+/** Runs the test files of a folder, and says whether all passed. */
+export function nodeTests(folder, { env, recursive = true } = {}) {
+  const files = readdirSync(join(ROOT, folder), { recursive })
+    .filter(file => file.endsWith('.test.js'))
+    .map(file => join(folder, file));
+  return succeeds(
+    `node --test --test-reporter=spec --test-concurrency=${CONCURRENCY} ${files.join(' ')}`,
+    env,
+  );
+}
