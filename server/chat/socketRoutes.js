@@ -1,4 +1,5 @@
 import websocket from '@fastify/websocket';
+import { found } from '../refusal.js';
 import { languageOf, translatorFor } from '../translate.js';
 import { answerFrames } from './frames.js';
 import { openSwitchboard } from './switchboard.js';
@@ -45,10 +46,16 @@ export default async function socketRoutes(app, { ctx }) {
     preClose: switchboard.close,
   });
 
-  app.get('/ws', { websocket: true }, (socket, request) => {
-    handshakes.delete(request.raw.socket);
-    const { userId, sessionId } = request;
-    const t = translatorFor(languageOf(request));
-    switchboard.add(socket, { userId, sessionId }, answerFrames(ctx, t));
-  });
+  const upgradesOnly = async request => found(request.ws);
+
+  app.get(
+    '/ws',
+    { websocket: true, onRequest: upgradesOnly },
+    (socket, request) => {
+      handshakes.delete(request.raw.socket);
+      const { userId, sessionId } = request;
+      const t = translatorFor(languageOf(request));
+      switchboard.add(socket, { userId, sessionId }, answerFrames(ctx, t));
+    },
+  );
 }

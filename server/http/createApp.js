@@ -7,7 +7,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { MINUTE } from '../../rules/limits.js';
 import { Refusal } from '../refusal.js';
 import { guardRoutes } from './access.js';
-import { answerError } from './errors.js';
+import { answerError, answerUnreadable } from './errors.js';
 import { loggerOptions } from './logging.js';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -31,6 +31,7 @@ export function createFastify(config, logStream) {
     requestTimeout: 5 * MINUTE,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: answerError,
+    clientErrorHandler: answerUnreadable,
     // Requests that arrive while draining are still answered.
     return503OnClosing: false,
   });

@@ -1,9 +1,13 @@
+import { STATUS_CODES } from 'node:http';
 import { ZodError } from 'zod';
+import { DEFAULT_LANGUAGE } from '../../rules/locales/index.js';
 import { fieldProblems } from '../../rules/problems.js';
 import { isOutage } from '../db/outage.js';
 import { isoTime } from '../db/values.js';
-import { Refusal, STATUS_OF_CODE } from '../refusal.js';
+import { invalid, Refusal, STATUS_OF_CODE } from '../refusal.js';
 import { languageOf, translatorFor } from '../translate.js';
+
+const LINGER_TIME = 2000;
 
 const CODE_OF_STATUS = {
   403: 'forbidden',
@@ -64,4 +68,31 @@ export function answerError(error, request, reply) {
     .code(STATUS_OF_CODE[answer.code] ?? 500)
     .type('application/json')
     .send(answer);
+}
+
+/** Answers what Node could not read as an HTTP request, which no route ever sees. */
+export function answerUnreadable(error, socket) {
+  if (!socket.writable) {
+    return;
+  }
+  const refusal =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new Refusal('too_large')
+      : invalid('request', 'refusal.unreadable');
+  const status = STATUS_OF_CODE[refusal.code];
+  const body = JSON.stringify(
+    describeError(refusal, translatorFor(DEFAULT_LANGUAGE)),
+  );
+  socket.end(
+    [
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+      'connection: close',
+      'content-type: application/json',
+      `content-length: ${Buffer.byteLength(body)}`,
+      '',
+      body,
+    ].join('\r\n'),
+  );
+  // Closing at once, with the rest of the request unread, could lose the answer.
+  setTimeout(() => socket.destroy(), LINGER_TIME).unref();
 }
