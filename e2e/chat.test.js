@@ -147,3 +147,104 @@ test('a long thread opens at its end and scrolls back to its start', async () =>
   });
   assert.equal(await page.getByText('Today').count(), 1);
 });
+
+test('on a weak signal Message opens at once, and typing goes on when the server answers', async () => {
+  const page = await app.open({ user: ben, path: `l/${listing.id}` });
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  await page.route('**/conversations', async route => {
+    await answered;
+    await route.continue();
+  });
+  await button(page, 'Message').click();
+  await send(page, 'First');
+  await mark(page, 'Sending').waitFor();
+  await expectAccessible(page);
+  await page.getByLabel('Write a message').pressSequentially('Sec');
+
+  answer();
+  await page.waitForURL(/messages\/\d+$/);
+  await page.keyboard.type('ond');
+  await page.keyboard.press('Enter');
+  await mark(page, 'Sent').nth(1).waitFor();
+  const [{ id }] = await ana.getAll('/conversations');
+  assert.deepEqual(
+    (await ana.getAll(`/conversations/${id}/messages`)).map(({ text }) => text),
+    ['Second', 'First'],
+  );
+});
+
+test('a held message is copied, and unsent text is still there after a reload', async () => {
+  const { id } = await ask();
+  await say(app.server, ana, id, 'Calle Batalla 12');
+  const page = await app.open({
+    user: ben,
+    path: `messages/${id}`,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.getByLabel('Write a message').fill('On my way');
+  await bubble(page, 'Calle').getByText('Calle').hover();
+  await page.mouse.down();
+  await button(page, 'Copy text').waitFor();
+  await page.mouse.up();
+  await expectAccessible(page);
+  await button(page, 'Copy text').click();
+  await page.getByText('Text copied').waitFor();
+  assert.equal(
+    await page.evaluate(() => navigator.clipboard.readText()),
+    'Calle Batalla 12',
+  );
+
+  await page.reload();
+  await bubble(page, 'Calle').waitFor();
+  assert.equal(
+    await page.getByLabel('Write a message').inputValue(),
+    'On my way',
+  );
+});
+
+test('a seller finds one buyer among several, and sells to them from the conversation', async () => {
+  for (const displayName of ['Cleo', 'Dario', 'Emma']) {
+    const buyer = await app.server.signUp({ displayName });
+    const { id } = await buyer.post('/conversations', {
+      listingId: listing.id,
+    });
+    await say(app.server, buyer, id, 'Still available?');
+  }
+  await say(app.server, ben, (await ask()).id, 'I take it');
+  const board = await ben.publish({ title: 'Ben’s board' });
+  const { id } = await ana.post('/conversations', { listingId: board.id });
+  await say(app.server, ana, id, 'Any dents?');
+
+  const page = await app.open({ user: ana, path: 'messages' });
+  const rows = page.getByTestId('conversation-row');
+  await page.getByRole('radio', { name: 'Selling' }).click();
+  await rows.filter({ hasText: 'Any dents?' }).waitFor({ state: 'detached' });
+  await expectAccessible(page);
+  await rows.filter({ hasText: 'I take it' }).click();
+  await button(page, 'Mark sold').click();
+  await page.getByText('Sold to Ben?').waitFor();
+  await button(page, 'Confirm sale').click();
+  await page.getByText('How was your deal with Ben?').waitFor();
+  await expectAccessible(page);
+  assert.equal(
+    (await ben.get(`/listings/${listing.id}/ratings/mine`)).canRate,
+    true,
+  );
+
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Unread' }).click();
+  await rows.filter({ hasText: 'I take it' }).waitFor({ state: 'detached' });
+  assert.equal(await rows.count(), 3);
+});
+
+test('someone else’s conversation leads to one’s own messages', async () => {
+  const { id } = await ask();
+  const page = await app.open({
+    user: await app.server.signUp(),
+    path: `messages/${id}`,
+  });
+  await button(page, 'Go to your messages').click();
+  await page.getByText('No messages yet').waitFor();
+  await expectAccessible(page);
+});

@@ -46,10 +46,10 @@ test('check 10: a blocked user cannot message, and no longer sees the listings',
   await bens.goto(`${app.server.url}/app/u/${ana.id}`);
   await shown(bens, 'No gear listed').waitFor();
   await button(bens, 'Message').click();
-  await bens.getByRole('button', { name: 'General question' }).click();
   await shown(bens, 'You cannot contact this person.').waitFor();
   assert.deepEqual(await ana.getAll('/conversations'), []);
-  await button(bens, 'Close').click();
+  await expectAccessible(bens);
+  await button(bens, 'Back').click();
   await button(bens, 'Back').click();
   await shown(bens, 'No gear here yet').waitFor();
   assert.equal(await shown(bens, 'Ana’s old kite').count(), 0);
@@ -58,6 +58,8 @@ test('check 10: a blocked user cannot message, and no longer sees the listings',
   await anas.getByRole('tab', { name: 'Profile' }).click();
   await button(anas, 'More').click();
   await anas.getByRole('button', { name: 'Blocked users' }).click();
+  await button(anas, 'Unblock Ben').waitFor();
+  await expectAccessible(anas);
   await button(anas, 'Unblock Ben').click();
   await shown(anas, 'You have blocked nobody').waitFor();
   await bens.reload();
@@ -110,6 +112,7 @@ test('the directory leads from the Feed to a school’s page', async () => {
   await choose(page, 'About');
   await page.getByLabel('Map of the base in Lagoon').waitFor();
   await shown(page, 'example.com').waitFor();
+  await expectAccessible(page);
   assert.equal(await button(page, 'Call').count(), 0);
   await button(page, 'Back').click();
   await button(page, 'Show schools and shops on the map').click();
@@ -145,8 +148,9 @@ test('a visitor follows through sign-in, and is later shown what is new', async 
   await expectAccessible(page);
 
   const shops = await app.open({ user: shop, place, path: 'profile' });
-  await shops.getByRole('button', { name: /1\s*Followers/ }).click();
+  await shops.getByRole('button', { name: /1\s*Follower$/ }).click();
   await button(shops, 'Follow Cleo').waitFor();
+  await expectAccessible(shops);
   await button(shops, 'Back').click();
   await choose(shops, 'Following');
   await button(shops, 'Find people').click();
@@ -187,6 +191,7 @@ test('Save shows at once, rolls back when refused, and marks a drop in price', a
   await page.getByRole('tab', { name: 'Profile' }).click();
   await choose(page, 'Saved');
   await shown(page, 'Price drop, was €600').waitFor();
+  await expectAccessible(page);
 
   await seller.patch(`/listings/${id}`, { status: 'sold' });
   await page.getByRole('tab', { name: 'Feed' }).click();
@@ -229,6 +234,8 @@ test('Edit profile keeps what was typed, and asks before a base is public', asyn
 
   await button(page, 'Edit profile').waitFor();
   await shown(page, /School · No ratings yet/).waitFor();
+  await shown(page, 'Contact: messages · phone · website').waitFor();
+  await expectAccessible(page);
   const { kind, bio, phone, website, avatarUrl } = await dana.get(
     `/users/${dana.id}`,
   );
@@ -271,4 +278,61 @@ test('a buyer rates from the profile, and the seller’s page shows it', async (
   await sellers.getByRole('button', { name: /Emre.*4\.0 \(1\)/s }).click();
   await choose(sellers, 'Ratings');
   await shown(sellers, 'As described').waitFor();
+  await expectAccessible(sellers);
+
+  await sellers.goto(`${app.server.url}/app/profile`);
+  await button(sellers, 'More').click();
+  await button(sellers, 'Your ratings').click();
+  await shown(sellers, 'As described').waitFor();
+});
+
+test('offline, a row of the directory still leads to the school and to a first message', async () => {
+  const place = spot('Conakry', 9);
+  const school = await app.server.signUp({
+    displayName: 'Bay School',
+    kind: 'school',
+    homeSpot: place,
+  });
+  await school.publish({ location: place });
+  const page = await app.open({
+    user: await app.server.signUp(),
+    place,
+    path: 'people',
+  });
+  await shown(page, '1 kite').waitFor();
+  await page.context().setOffline(true);
+
+  await shown(page, '1 kite').click();
+  await button(page, 'Message').click();
+  await page.getByRole('button', { name: 'General question' }).click();
+  await field(page, 'Write a message').fill('Lessons tomorrow?');
+  await button(page, 'Send').click();
+  await page.context().setOffline(false);
+  await page.getByRole('img', { name: 'Sent', exact: true }).waitFor();
+  const [{ lastMessagePreview }] = await school.getAll('/conversations');
+  assert.equal(lastMessagePreview, 'Lessons tomorrow?');
+});
+
+test('a profile that is gone leads to the directory', async () => {
+  const page = await app.open({ place: TARIFA, path: 'u/999999' });
+  await shown(page, 'This profile is not available').waitFor();
+  await expectAccessible(page);
+  await button(page, 'Find people').click();
+  await field(page, 'Search by name').waitFor();
+});
+
+test('a visitor is asked to sign in on every page of an account', async () => {
+  for (const path of [
+    'messages',
+    'messages/1',
+    'profile',
+    'profile/edit',
+    'profile/followers',
+    'profile/blocked',
+  ]) {
+    const page = await app.open({ place: TARIFA, path, dark: true });
+    await button(page, 'Sign in').waitFor();
+    await expectAccessible(page);
+    await page.close();
+  }
 });

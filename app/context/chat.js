@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
 /**
- * The signed-in account's chat on this device: `outbox` holds the unsent messages,
- * oldest first, and `typed` what stands in each conversation's field.
+ * The signed-in account's outbox: `outbox` holds the unsent messages, oldest first, and
+ * `started` gives the server's id for each pending conversation that has since got one.
  */
-export const useChatStore = create(() => ({ outbox: [], typed: {} }));
+export const useChatStore = create(() => ({ outbox: [], started: {} }));
 
 export const resetChatStore = () =>
   useChatStore.setState(useChatStore.getInitialState());

@@ -1,19 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { deletePhoto, pickPhotos } from '../device/photos';
+import { deletePhoto } from '../device/photos';
 import { uploadPhoto } from '../service/uploadPhoto';
 
-/** `mutate(source)` picks and uploads one photo. It gives the upload, or null if none was picked. */
+/** A mutation that uploads a picked photo and removes its copy from the device. */
 export const useAvatarUpload = () =>
   useMutation({
-    async mutationFn(source) {
-      const [photo] = await pickPhotos({ source, limit: 1 });
-      if (!photo) {
-        return null;
-      }
-      try {
-        return await uploadPhoto(photo.path);
-      } finally {
-        await deletePhoto(photo.path);
-      }
-    },
+    mutationFn: ({ path }) =>
+      uploadPhoto(path).finally(() => deletePhoto(path)),
   });

@@ -1,13 +1,21 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { PAGE_SIZE } from '../../rules/limits';
+import { useChatStore } from '../context/chat';
 import { currentUserId } from '../context/session';
-import { api } from '../service/api';
+import { typedTextsOf } from '../context/typedTexts';
+import {
+  conversationAbout,
+  rememberConversation,
+} from '../service/conversations';
+import { INBOX_FILTERS, inboxRows } from '../service/inboxRows';
 import { queryClient } from '../service/queryClient';
-import { chatKey, emptyThread, threadKey } from '../service/threads';
+import { chatKey } from '../service/threads';
 import { usePagedList } from './usePagedList';
 
-export function useInbox(userId) {
+/** A paged list of the `inboxRows` that pass one of its `filters`. `total` counts all that are loaded. */
+export function useInbox(userId, filter) {
   // No event tells of a sale or a block, so coming back to the tab asks again.
   useFocusEffect(
     useCallback(() => {
@@ -17,63 +25,50 @@ export function useInbox(userId) {
       );
     }, [userId]),
   );
-  return usePagedList({
+  const list = usePagedList({
     queryKey: chatKey(userId, 'inbox'),
     path: '/conversations',
     persist: true,
   });
-}
+  const outbox = useChatStore(chat => chat.outbox);
+  const texts = useStore(typedTextsOf(userId), typed => typed.texts);
+  const rows = useMemo(
+    () => inboxRows(userId, list.items, outbox, texts),
+    [userId, list.items, outbox, texts],
+  );
+  const items = rows.filter(INBOX_FILTERS[filter]);
 
-/** The listings that one can ask this person about. */
-export const useSubjects = userId =>
-  usePagedList({
-    queryKey: ['listings', 'subjects', userId],
-    path: `/users/${userId}/listings`,
+  // A page may hold nothing that passes, and then no scrolling asks for the next.
+  const isShort = items.length < PAGE_SIZE / 2 && list.hasMore && !list.error;
+  useEffect(() => {
+    if (isShort) {
+      list.loadMore();
+    }
   });
+  return {
+    ...list,
+    items,
+    filters: Object.keys(INBOX_FILTERS),
+    total: rows.length,
+    isLoading: list.isLoading || isShort,
+  };
+}
 
 /** Gives `open(conversation)`, after which one can write at once, even offline. */
 export function useOpenConversation() {
   const navigation = useNavigation();
   return useCallback(
     conversation => {
-      queryClient.setQueryData(
-        threadKey(currentUserId(), conversation.id),
-        known => ({ ...(known ?? emptyThread()), conversation }),
-      );
+      rememberConversation(currentUserId(), conversation);
       navigation.navigate('Conversation', { id: conversation.id });
     },
     [navigation],
   );
 }
 
-function cachedConversationAbout({ listingId, userId }) {
-  const me = currentUserId();
-  const inbox = queryClient.getQueryData(chatKey(me, 'inbox'));
-  const threads = queryClient.getQueriesData({
-    queryKey: chatKey(me, 'thread'),
-  });
-  return [
-    ...(inbox?.pages.flatMap(page => page.items) ?? []),
-    ...threads.flatMap(([, thread]) => thread?.conversation ?? []),
-  ].find(conversation =>
-    listingId
-      ? conversation.listingId === listingId
-      : !conversation.listingId && conversation.other.id === userId,
-  );
+/** Gives `writeTo(other, listing?)`, which opens that conversation without waiting for the server. */
+export function useWriteTo() {
+  const open = useOpenConversation();
+  return (other, listing) =>
+    open(conversationAbout(currentUserId(), { other, listing }));
 }
-
-async function startConversation(subject) {
-  try {
-    return await api.post('/conversations', subject);
-  } catch (error) {
-    const known = error.isRetryable && cachedConversationAbout(subject);
-    if (!known) {
-      throw error;
-    }
-    return known;
-  }
-}
-
-/** A mutation that takes `{listingId}` or `{userId}` and gives the conversation. */
-export const useStartConversation = () =>
-  useMutation({ mutationFn: startConversation });

@@ -1,5 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../service/api';
+import { queryClient } from '../service/queryClient';
 import { useActivePlace } from './useActivePlace';
 import { usePagedList } from './usePagedList';
 
@@ -15,16 +17,32 @@ export function useDirectory({ kind, q }) {
     queryKey: ['listings', 'directory', params],
     path: '/users',
     params,
+    placeholderData: keepPreviousData,
   });
 }
+
+const profileKey = (id, centre) => ['listings', 'profile', id, centre];
 
 export function useProfile(id) {
   const centre = useCentre();
   return useQuery({
-    queryKey: ['listings', 'profile', id, centre],
+    queryKey: profileKey(id, centre),
     queryFn: ({ signal }) =>
       api.get(`/users/${encodeURIComponent(id)}`, centre, { signal }),
   });
+}
+
+/** Gives `open(person)`, which shows the profile at once, even offline, from what a row knew. */
+export function useOpenProfile() {
+  const navigation = useNavigation();
+  const centre = useCentre();
+  return person => {
+    const key = profileKey(person.id, centre);
+    if (!queryClient.getQueryData(key)) {
+      queryClient.setQueryData(key, person, { updatedAt: 0 });
+    }
+    navigation.navigate('User', { id: person.id });
+  };
 }
 
 /** `shelf` is a category, "sold", or undefined for all that is active. */

@@ -3,21 +3,41 @@ import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useChatStore } from '../context/chat';
 import { api } from '../service/api';
+import { isPending, startConversation } from '../service/conversations';
+import { currentOutbox } from '../service/liveChat';
 import { queryClient } from '../service/queryClient';
 import { accessToken } from '../service/session';
-import { catchUp, loadEarlier, threadKey, trimmed } from '../service/threads';
+import {
+  catchUp,
+  emptyThread,
+  loadEarlier,
+  threadKey,
+  trimmed,
+} from '../service/threads';
 
 const NONE = [];
+
+// Asking on opening shows earlier messages, or a refusal, before anything is typed.
+async function start(pendingId, signal) {
+  const conversation = await startConversation(pendingId, signal);
+  await currentOutbox().settle(pendingId, conversation);
+  return emptyThread(conversation);
+}
+
+/** The server's id for a pending conversation that has been started, or else `id`. */
+export const useSettledId = id =>
+  useChatStore(({ started }) => started[id] ?? id);
 
 /** A conversation with its messages, oldest first, and the account's unsent ones behind them. */
 export function useThread(userId, id) {
   const { data, error, refetch, dataUpdatedAt } = useQuery({
     queryKey: threadKey(userId, id),
-    queryFn: ({ signal }) => catchUp(userId, id, signal),
+    queryFn: ({ signal }) =>
+      isPending(id) ? start(id, signal) : catchUp(userId, id, signal),
     staleTime: 0,
     // Not while the listing or a profile lies on top; coming back fetches again.
     enabled: useIsFocused(),
-    meta: { persist: true },
+    meta: { persist: !isPending(id) },
   });
   const earlier = useMutation({ mutationFn: () => loadEarlier(userId, id) });
   useEffect(
@@ -51,6 +71,7 @@ export function useThread(userId, id) {
     through: data?.through ?? 0,
     updatedAt: dataUpdatedAt,
     error,
+    refusal: isPending(id) && error && !error.isRetryable ? error : null,
     refetch,
     earlier: {
       exist: messages[0]?.seq > 1,

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { resetChatStore, useChatStore } from '../context/chat';
 import { onAccountChange } from '../context/session';
+import { rememberConversation } from './conversations';
 import { openOutbox } from './outbox';
 import { queryClient } from './queryClient';
 import { keepSocket } from './socket';
@@ -58,7 +59,7 @@ export function startLiveChat(userId, onIncoming) {
       ['inbox', 'unread', 'thread'].forEach(part =>
         refresh(chatKey(userId, part)),
       );
-      refresh(['matches']);
+      refresh(['listings', 'matches']);
     },
     onEvent(event, data) {
       if (event === 'message:new') {
@@ -69,14 +70,18 @@ export function startLiveChat(userId, onIncoming) {
       } else if (event === 'unread:update') {
         acceptUnread(userId, data);
       } else if (event === 'matches:new') {
-        refresh(['matches']);
+        refresh(['listings', 'matches']);
       }
     },
   });
   const outbox = openOutbox({
     userId,
     socket,
-    onChange: entries => useChatStore.setState({ outbox: entries }),
+    onChange: useChatStore.setState,
+    onStarted(conversation) {
+      rememberConversation(userId, conversation);
+      refresh(chatKey(userId, 'inbox'));
+    },
     onSent: message => acceptMessage(userId, message),
     onFailed: entry => refresh(threadKey(userId, entry.conversationId)),
   });

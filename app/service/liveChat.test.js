@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { loadAfresh, phone, startServer } from '../testing';
@@ -145,6 +146,53 @@ test('ten queued offline survive a restart, and an eleventh typed while reconnec
   await after.send('Message 11');
   await allSent(after);
   expect(textsOf(await stored())).toEqual(numbered(11));
+});
+
+test('a queue stored in format 1 opens whole, and goes before what is added to it', async () => {
+  phone.setOnline(false);
+  const first = await startDevice(buyer);
+  phone.queuePickedPhotos(1);
+  const [{ path }] = await first.app.pickPhotos({ source: 'library' });
+  first.quit();
+  const queue = {
+    '7c1f6a52-0d0e-4f7b-9a44-2f3a8d1c0001': `{"version":1,"entry":{"text":"Noch zu haben?","conversationId":"${id}","clientId":"7c1f6a52-0d0e-4f7b-9a44-2f3a8d1c0001","queuedAt":1767690000000}}`,
+    '1b9e33c7-5a41-4c02-8e6d-90b7e4aa0002': `{"version":1,"entry":{"photo":{"path":"${path}","width":800,"height":600},"conversationId":"${id}","clientId":"1b9e33c7-5a41-4c02-8e6d-90b7e4aa0002","queuedAt":1767690000001}}`,
+    'e04d8f19-77b3-4d5e-b1c8-5c6f2e9d0003': `{"version":1,"entry":{"text":"Half price?","conversationId":"${id}","clientId":"e04d8f19-77b3-4d5e-b1c8-5c6f2e9d0003","queuedAt":1767690000002,"failure":"blocked"}}`,
+  };
+  for (const [clientId, text] of Object.entries(queue).reverse()) {
+    await AsyncStorage.setItem(
+      `kitegear:account:${buyer.id}:outbox:${clientId}`,
+      text,
+    );
+  }
+
+  const device = await startDevice(buyer);
+  await device.send('New');
+  expect(device.unsent().slice(0, 3)).toEqual(
+    Object.values(queue).map(text => JSON.parse(text).entry),
+  );
+  phone.setOnline(true);
+  await waitFor(() =>
+    expect(textsOf(device.unsent())).toEqual(['Half price?']),
+  );
+  expect(await stored()).toMatchObject([
+    { text: 'Noch zu haben?' },
+    { photoUrl: expect.any(String) },
+    { text: 'New' },
+  ]);
+});
+
+test('messages to a pending conversation join the existing one, in order', async () => {
+  const pendingId = `to-${seller.id}`;
+  const device = await startDevice(buyer);
+  const add = text => device.app.currentOutbox().add(pendingId, { text });
+  await Promise.all(numbered(5).map(add));
+  await waitFor(() =>
+    expect(device.app.useChatStore.getState().started[pendingId]).toBe(id),
+  );
+  await Promise.all([add('Message 6'), device.send('Message 7')]);
+  await allSent(device);
+  expect(textsOf(await stored())).toEqual(numbered(7));
 });
 
 test('the next account sees and sends nothing of the last one, whose messages wait for it', async () => {

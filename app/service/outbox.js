@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { MINUTE } from '../../rules/limits';
 import { backoff } from './backoff';
+import { isPending, startConversation } from './conversations';
 import { outboxStorage } from './outboxStorage';
 import { uploadPhoto } from './uploadPhoto';
 
@@ -17,12 +18,22 @@ const waitAfter = (failures, { retryAt }) =>
  * One account's unsent messages: stored first, then sent one at a time within each
  * conversation. An entry is {clientId, conversationId, queuedAt, text?, photo?,
  * photoKey?, failure?}; one with a `failure` code waits for `retry` or `discard`.
+ * Its `conversation`, as last seen, lets Messages show it before the server has listed it.
  */
-export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
+export function openOutbox({
+  userId,
+  socket,
+  onChange,
+  onStarted,
+  onSent,
+  onFailed,
+}) {
   const storage = outboxStorage(userId);
   // By conversation: {isBusy, failures, timer}.
   const lanes = new Map();
   let entries = [];
+  // By pending id: the id that the server gave.
+  let started = {};
   let isStopped = false;
   let changes = Promise.resolve();
 
@@ -31,7 +42,7 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
     const done = changes.then(async () => {
       entries = await change();
       if (!isStopped) {
-        onChange(entries);
+        onChange({ outbox: entries, started });
       }
     });
     changes = done.catch(() => {});
@@ -41,6 +52,11 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
   const without = ({ clientId }) =>
     entries.filter(entry => entry.clientId !== clientId);
 
+  function readdressed(entry) {
+    const id = started[entry.conversationId];
+    return id ? { ...entry, conversationId: id } : entry;
+  }
+
   const append = draft =>
     apply(async () => {
       // Also the order after a restart, so it must grow even if the clock steps back.
@@ -48,20 +64,39 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
         Date.now(),
         (entries.at(-1)?.queuedAt ?? 0) + 1,
       );
-      const entry = { ...draft, queuedAt };
+      const entry = readdressed({ ...draft, queuedAt });
       await storage.write(entry);
       return [...without(entry), entry];
     }).then(() => {
-      drain(draft.conversationId);
+      drain(readdressed(draft).conversationId);
     });
 
-  const replace = changed =>
-    apply(async () => {
-      await storage.write(changed);
-      return entries.map(entry =>
-        entry.clientId === changed.clientId ? changed : entry,
-      );
-    });
+  /** Stores what `edit` changes, oldest first, so that the order survives a crash halfway. */
+  async function edited(edit) {
+    const results = entries.map(edit);
+    for (const result of results.filter((each, at) => each !== entries[at])) {
+      await storage.write(result);
+    }
+    return results;
+  }
+
+  const amend = ({ clientId }, fields) =>
+    apply(() =>
+      edited(entry =>
+        entry.clientId === clientId ? { ...entry, ...fields } : entry,
+      ),
+    );
+
+  async function settle(pendingId, conversation) {
+    if (!isStopped) {
+      onStarted(conversation);
+      await apply(() => {
+        started = { ...started, [pendingId]: conversation.id };
+        return edited(readdressed);
+      });
+      drain(conversation.id);
+    }
+  }
 
   const remove = entry =>
     apply(() => storage.remove(entry).then(() => without(entry)));
@@ -71,9 +106,13 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
     const { conversationId, clientId, text, photo, photoKey } = entry;
     let message;
     try {
+      if (isPending(conversationId)) {
+        const conversation = await startConversation(conversationId);
+        return await settle(conversationId, conversation);
+      }
       if (photo && !photoKey) {
         const { key } = await uploadPhoto(photo.path);
-        return await replace({ ...entry, photoKey: key });
+        return await amend(entry, { photoKey: key });
       }
       const data = { conversationId, clientId, text, photoKey };
       message = await socket.sendMessage(data);
@@ -83,9 +122,9 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
       }
       // The server drops an upload that has waited a week.
       if (error.fields?.photoKey) {
-        return replace({ ...entry, photoKey: undefined });
+        return amend(entry, { photoKey: undefined });
       }
-      await replace({ ...entry, failure: error.code ?? 'internal' });
+      await amend(entry, { failure: error.code ?? 'internal' });
       return onFailed(entry);
     }
     if (!isStopped) {
@@ -129,6 +168,8 @@ export function openOutbox({ userId, socket, onChange, onSent, onFailed }) {
   apply(storage.readAll).then(flush, console.warn);
   return {
     flush,
+    /** Moves a pending conversation's messages, and any later ones, to the server's conversation. */
+    settle,
     /** Resolves once the message, `{text}` or `{photo}`, is safe on the device. */
     add: (conversationId, content) =>
       append({ ...content, conversationId, clientId: uuid() }),

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountKey } from '../context/persistedStore';
 import { deletePhoto } from '../device/photos';
 
-const FORMAT = 1;
+// An entry of format 1 is also one of format 2, which added pending ids and `conversation`.
+const FORMAT = 2;
 
 /** One account's unsent messages. Each has its own key, so two browser tabs cannot undo each other. */
 export function outboxStorage(userId) {
@@ -15,7 +16,7 @@ export function outboxStorage(userId) {
       );
       return Object.values(texts)
         .map(text => JSON.parse(text))
-        .filter(stored => stored?.version === FORMAT)
+        .filter(stored => stored?.version <= FORMAT)
         .map(stored => stored.entry)
         .sort((a, b) => a.queuedAt - b.queuedAt);
     },

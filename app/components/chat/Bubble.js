@@ -64,7 +64,7 @@ function Failure({ entry }) {
 }
 
 /** A message from the server, or an entry of the outbox. */
-function Bubble({ message, isOwn, photoHeaders, onViewPhoto, onReport }) {
+function Bubble({ message, isOwn, photoHeaders, onViewPhoto, onHold }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -72,7 +72,8 @@ function Bubble({ message, isOwn, photoHeaders, onViewPhoto, onReport }) {
   const hasPhoto = Boolean(photo || photoUrl);
   const delivery = sentAt ? 'sent' : 'sending';
   const ink = isOwn ? 'onFill' : 'text';
-  const report = isOwn ? undefined : () => onReport(message.id);
+  // An own photo can be neither copied nor reported.
+  const hold = text || !isOwn ? () => onHold(message) : undefined;
 
   return (
     <View testID="message" style={[styles.row, isOwn && styles.ownRow]}>
@@ -80,10 +81,10 @@ function Bubble({ message, isOwn, photoHeaders, onViewPhoto, onReport }) {
         // A screen reader must reach a photo's own button.
         accessible={!hasPhoto}
         accessibilityActions={
-          report && [{ name: 'report', label: t('chat.thread.report') }]
+          hold && [{ name: 'options', label: t('chat.thread.options') }]
         }
-        onAccessibilityAction={report}
-        onLongPress={report}
+        onAccessibilityAction={hold}
+        onLongPress={hold}
         tabIndex={-1}
         style={[
           styles.bubble,
@@ -96,7 +97,7 @@ function Bubble({ message, isOwn, photoHeaders, onViewPhoto, onReport }) {
             message={message}
             headers={photoHeaders}
             onView={onViewPhoto}
-            onLongPress={report}
+            onLongPress={hold}
           />
         )}
         {photoRemoved && (

@@ -5,34 +5,43 @@ import { fieldProblems } from '../../../rules/problems';
 import { messageText } from '../../../rules/schemas/chat';
 import { useTheme } from '../../context/theme';
 import { tap } from '../../device/haptics';
-import {
-  canOpenSystemSettings,
-  openSystemSettings,
-} from '../../device/systemSettings';
-import { useOutbox, useTypedText } from '../../hooks/useOutbox';
-import { Banner, Chip, IconButton } from '../shared';
+import { useOutbox } from '../../hooks/useOutbox';
+import { useTypedText } from '../../hooks/useTypedText';
+import { afterModalCloses } from '../../utils/afterModalCloses';
+import { ActionSheet, Banner, Chip, IconButton } from '../shared';
+import { usePhotoPicker } from '../shared/usePhotoPicker';
 import useStyles from './Composer.styles';
-import PhotoButton from './PhotoButton';
+import PhotoPreview from './PhotoPreview';
 
 // Only a real keyboard reports Shift, so a phone's return key still breaks the line.
 const isSendKey = ({ key, shiftKey, isComposing }) =>
   key === 'Enter' && shiftKey === false && !isComposing;
 
 /** `opener` is the type of a listing that has not been asked about yet. */
-export default function Composer({ conversationId, opener, onSent }) {
+export default function Composer({ userId, conversation, opener, onSent }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const [typed, setTyped] = useTypedText(conversationId);
+  const [typed, setTyped] = useTypedText(userId, conversation);
   const [problem, setProblem] = useState(null);
+  const [choosing, setChoosing] = useState(false);
+  const [photo, setPhoto] = useState(null);
+  const picker = usePhotoPicker({
+    onPicked: ([picked]) => afterModalCloses(() => setPhoto(picked)),
+  });
+
+  function clearProblems() {
+    setProblem(null);
+    picker.dismissProblem();
+  }
 
   async function send(content) {
-    setProblem(null);
+    clearProblems();
     try {
-      await outbox.send(conversationId, content);
+      await outbox.send(conversation, content);
     } catch {
-      setProblem({ text: t('chat.compose.notSaved') });
+      setProblem(t('chat.compose.notSaved'));
       return false;
     }
     tap();
@@ -43,7 +52,7 @@ export default function Composer({ conversationId, opener, onSent }) {
   async function sendTyped() {
     const { data: text, error } = messageText.safeParse(typed);
     if (error) {
-      setProblem({ text: fieldProblems(error, t).body });
+      setProblem(fieldProblems(error, t).body);
     } else if (text) {
       setTyped('');
       if (!(await send({ text }))) {
@@ -52,20 +61,11 @@ export default function Composer({ conversationId, opener, onSent }) {
     }
   }
 
-  const showPhotoProblem = (code = 'unreadable') =>
-    setProblem({
-      text: t(`chat.photoProblem.${code}`),
-      action: code === 'denied' &&
-        canOpenSystemSettings && {
-          title: t('chat.photoProblem.openSettings'),
-          onPress: openSystemSettings,
-        },
-    });
-
   return (
     <>
-      {problem && <Banner tone="danger" {...problem} />}
-      {opener && (
+      {problem && <Banner tone="danger" text={problem} />}
+      {picker.problem}
+      {opener && !typed && (
         <View style={styles.openers}>
           <Chip
             icon="flash-outline"
@@ -75,9 +75,12 @@ export default function Composer({ conversationId, opener, onSent }) {
         </View>
       )}
       <View style={styles.bar}>
-        <PhotoButton
-          onSend={photo => send({ photo })}
-          onProblem={showPhotoProblem}
+        <IconButton
+          icon="camera-outline"
+          size={26}
+          color="accent"
+          label={t('chat.compose.addPhoto')}
+          onPress={() => setChoosing(true)}
         />
         <TextInput
           multiline
@@ -87,7 +90,7 @@ export default function Composer({ conversationId, opener, onSent }) {
           keyboardAppearance={isDark ? 'dark' : 'light'}
           value={typed}
           onChangeText={text => {
-            setProblem(null);
+            clearProblems();
             setTyped(text);
           }}
           onKeyPress={event => {
@@ -107,6 +110,19 @@ export default function Composer({ conversationId, opener, onSent }) {
           onPress={sendTyped}
         />
       </View>
+      <ActionSheet
+        visible={choosing}
+        title={t('chat.compose.addPhoto')}
+        actions={picker.actions}
+        onClose={() => setChoosing(false)}
+      />
+      {photo && (
+        <PhotoPreview
+          photo={photo}
+          onSend={() => send({ photo })}
+          onClose={() => setPhoto(null)}
+        />
+      )}
     </>
   );
 }

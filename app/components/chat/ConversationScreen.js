@@ -1,119 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
-import { useMarkRead, useThread } from '../../hooks/useThread';
-import RatePrompt from '../people/RatePrompt';
-import ReportSheet from '../report/ReportSheet';
+import { useSettledId, useThread } from '../../hooks/useThread';
 import {
-  ActionSheet,
-  Banner,
+  EmptyState,
   ErrorState,
   Header,
-  IconButton,
   LoadingState,
-  OfflineBanner,
   Screen,
 } from '../shared';
 import ChatSignInPrompt from './ChatSignInPrompt';
-import Composer from './Composer';
-import useStyles from './ConversationScreen.styles';
-import { nameOf, reasonOf } from './labels';
-import ListingHeader from './ListingHeader';
-import MessageList from './MessageList';
-
-/** The one-tap first message, for someone who has not yet written about an active listing. */
-function openerOf({ conversation: { listing, lastSeq }, messages, unsent }) {
-  const isBlank = lastSeq === 0 && messages.length + unsent.length === 0;
-  return isBlank && listing?.status === 'active' ? listing.type : null;
-}
-
-function Conversation({ userId, thread }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { conversation, messages } = thread;
-  const { other, listing, closed } = conversation;
-  const list = useRef(null);
-  const [isAtEnd, setAtEnd] = useState(true);
-  const [menuOpen, setMenuOpen] = useState(false);
-  const [reportedId, setReportedId] = useState(null);
-  useMarkRead(thread, isAtEnd);
-
-  const lastIncoming = messages.findLast(({ senderId }) => senderId !== userId);
-  const actions = [
-    closed !== 'gone' && {
-      label: t('chat.thread.profile'),
-      icon: 'person-outline',
-      onPress: () => navigation.navigate('User', { id: other.id }),
-    },
-    lastIncoming && {
-      label: t('chat.thread.reportLatest'),
-      subtitle: t('chat.thread.reportHint'),
-      icon: 'flag-outline',
-      danger: true,
-      onPress: () => setReportedId(lastIncoming.id),
-    },
-  ];
-
-  return (
-    <Screen
-      header={
-        <Header
-          title={nameOf(t, other)}
-          subtitle={listing ? undefined : t('chat.general')}
-          right={
-            actions.some(Boolean) && (
-              <IconButton
-                variant="header"
-                icon="ellipsis-vertical"
-                label={t('chat.thread.more')}
-                onPress={() => setMenuOpen(true)}
-              />
-            )
-          }
-        />
-      }
-      footer={
-        closed ? (
-          <Banner tone="warning" text={reasonOf(t, closed)} />
-        ) : (
-          <Composer
-            conversationId={conversation.id}
-            opener={openerOf(thread)}
-            onSent={() => list.current?.scrollToOffset({ offset: 0 })}
-          />
-        )
-      }
-    >
-      {listing && <ListingHeader listing={listing} />}
-      {listing && (
-        <View style={styles.strip}>
-          <RatePrompt listing={listing} other={other} />
-        </View>
-      )}
-      <OfflineBanner text={t('chat.thread.offline')} />
-      <MessageList
-        ref={list}
-        userId={userId}
-        thread={thread}
-        onAtEnd={setAtEnd}
-        onReport={setReportedId}
-      />
-      <ActionSheet
-        visible={menuOpen}
-        title={nameOf(t, other)}
-        actions={actions}
-        onClose={() => setMenuOpen(false)}
-      />
-      <ReportSheet
-        target={reportedId && { type: 'message', id: reportedId }}
-        onClose={() => setReportedId(null)}
-      />
-    </Screen>
-  );
-}
+import Conversation from './Conversation';
 
 function Frame({ children }) {
   const { t } = useTranslation();
@@ -124,15 +22,47 @@ function Frame({ children }) {
   );
 }
 
-function LoadedConversation({ userId, id }) {
+function Failure({ error, onRetry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return error.isRetryable ? (
+    <ErrorState error={error} onRetry={onRetry} />
+  ) : (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('chat.thread.missing')}
+      text={
+        error.code === 'not_found'
+          ? t('chat.thread.missingText')
+          : error.message
+      }
+      actions={[
+        {
+          title: t('chat.thread.toInbox'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Messages' }),
+        },
+      ]}
+    />
+  );
+}
+
+function LoadedConversation({ userId, routeId }) {
+  const navigation = useNavigation();
+  const id = useSettledId(routeId);
   const thread = useThread(userId, id);
+  useEffect(() => {
+    if (id !== routeId) {
+      navigation.setParams({ id });
+    }
+  }, [navigation, id, routeId]);
+
   if (thread.conversation) {
     return <Conversation userId={userId} thread={thread} />;
   }
   return (
     <Frame>
       {thread.error ? (
-        <ErrorState error={thread.error} onRetry={thread.refetch} />
+        <Failure error={thread.error} onRetry={thread.refetch} />
       ) : (
         <LoadingState />
       )}
@@ -143,7 +73,7 @@ function LoadedConversation({ userId, id }) {
 export default function ConversationScreen({ route }) {
   const me = useMe();
   return me ? (
-    <LoadedConversation userId={me.id} id={route.params.id} />
+    <LoadedConversation userId={me.id} routeId={route.params.id} />
   ) : (
     <Frame>
       <ChatSignInPrompt />

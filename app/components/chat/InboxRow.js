@@ -8,15 +8,37 @@ import StatusBadge from './StatusBadge';
 
 const PICTURE_SIZE = 60;
 
-export default function InboxRow({ conversation, unread, onPress }) {
+/** The row's last line. What is not yet sent matters more than what was, unless news waits. */
+function lastLineOf(t, { conversation, unread, unsent, typed }) {
+  const text = unsent?.text ?? t('chat.photo');
+  if (unsent?.failure) {
+    return { text: t('chat.inbox.failed', { text }), color: 'danger' };
+  }
+  if (unread > 0) {
+    return { text: previewOf(t, conversation), color: 'text' };
+  }
+  if (typed) {
+    return { text: t('chat.inbox.draft', { text: typed }), color: 'accent' };
+  }
+  return {
+    text: unsent
+      ? t('chat.inbox.waiting', { text })
+      : previewOf(t, conversation),
+    color: 'muted',
+  };
+}
+
+export default function InboxRow({ row, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { other, listing, lastMessageAt } = conversation;
-  const when = isSameDay(lastMessageAt, Date.now())
-    ? format.time(lastMessageAt)
-    : dayLabel(t, format, lastMessageAt);
+  const { conversation, time, unread } = row;
+  const { other, listing } = conversation;
+  const when = isSameDay(time, Date.now())
+    ? format.time(time)
+    : dayLabel(t, format, time);
   const isUnread = unread > 0;
+  const lastLine = lastLineOf(t, row);
 
   return (
     <Touchable testID="conversation-row" onPress={onPress} style={styles.row}>
@@ -54,11 +76,11 @@ export default function InboxRow({ conversation, unread, onPress }) {
           <Text
             variant="label"
             weight={isUnread ? '600' : '400'}
-            color={isUnread ? 'text' : 'muted'}
+            color={lastLine.color}
             numberOfLines={1}
             style={styles.grows}
           >
-            {previewOf(t, conversation)}
+            {lastLine.text}
           </Text>
           {isUnread && (
             <View

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox, useOpenConversation } from '../../hooks/useConversations';
 import { useMe } from '../../hooks/useMe';
@@ -9,16 +9,21 @@ import {
   OfflineBanner,
   PagedList,
   Screen,
+  Segmented,
 } from '../shared';
 import ChatSignInPrompt from './ChatSignInPrompt';
 import InboxRow from './InboxRow';
 import useStyles from './InboxRow.styles';
 
+// Fewer conversations fit on the screen, and need no filter.
+const FILTER_FROM = 5;
+
 function Inbox({ userId }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const inbox = useInbox(userId);
+  const [filter, setFilter] = useState('all');
+  const inbox = useInbox(userId, filter);
   const open = useOpenConversation();
   const list = useRef(null);
   useScrollToTop(list);
@@ -27,25 +32,41 @@ function Inbox({ userId }) {
       ref={list}
       list={inbox}
       contentContainerStyle={styles.list}
+      header={
+        inbox.total >= FILTER_FROM || filter !== 'all' ? (
+          <Segmented
+            label={t('chat.inbox.show')}
+            value={filter}
+            onChange={setFilter}
+            options={inbox.filters.map(value => ({
+              value,
+              label: t(`chat.inbox.filter.${value}`),
+            }))}
+          />
+        ) : null
+      }
       renderItem={({ item }) => (
-        <InboxRow
-          conversation={item}
-          unread={item.unread[userId]}
-          onPress={() => open(item)}
-        />
+        <InboxRow row={item} onPress={() => open(item.conversation)} />
       )}
       empty={
-        <EmptyState
-          icon="chatbubbles-outline"
-          title={t('chat.inbox.emptyTitle')}
-          text={t('chat.inbox.emptyText')}
-          actions={[
-            {
-              title: t('chat.inbox.findGear'),
-              onPress: () => navigation.navigate('FeedTab'),
-            },
-          ]}
-        />
+        filter !== 'all' ? (
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t(`chat.inbox.none.${filter}`)}
+          />
+        ) : (
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chat.inbox.emptyTitle')}
+            text={t('chat.inbox.emptyText')}
+            actions={[
+              {
+                title: t('chat.inbox.findGear'),
+                onPress: () => navigation.navigate('FeedTab'),
+              },
+            ]}
+          />
+        )
       }
     />
   );

@@ -5,34 +5,37 @@ import { Icon, ListingThumb, Price, Text, Touchable } from '../shared';
 import useStyles from './ListingHeader.styles';
 import StatusBadge from './StatusBadge';
 
-export default function ListingHeader({ listing }) {
+/** What a conversation is about. An `action` stands at its right. */
+export default function ListingHeader({ listing, action }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const content = (
-    <>
-      <ListingThumb listing={listing} size={48} />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
-          {listing.title}
-        </Text>
-        <Price listing={listing} variant="label" numberOfLines={1} />
-      </View>
-      <View>
-        <StatusBadge listing={listing} />
-      </View>
-    </>
-  );
-  return listing.status === 'deleted' ? (
-    <View style={styles.header}>{content}</View>
-  ) : (
-    <Touchable
-      accessibilityHint={t('chat.thread.openListing')}
-      onPress={() => navigation.navigate('Listing', { id: listing.id })}
-      style={styles.header}
-    >
-      {content}
-      <Icon name="chevron-forward" size={18} color="muted" />
-    </Touchable>
+  const isThere = listing.status !== 'deleted';
+  const Listing = isThere ? Touchable : View;
+  return (
+    <View style={styles.header}>
+      <Listing
+        style={styles.listing}
+        {...(isThere && {
+          accessibilityHint: t('chat.thread.openListing'),
+          onPress: () => navigation.navigate('Listing', { id: listing.id }),
+        })}
+      >
+        <ListingThumb listing={listing} size={48} />
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={1}>
+            {listing.title}
+          </Text>
+          <View style={styles.facts}>
+            <Price listing={listing} variant="label" numberOfLines={1} />
+            <StatusBadge listing={listing} />
+          </View>
+        </View>
+        {isThere && !action && (
+          <Icon name="chevron-forward" size={18} color="muted" />
+        )}
+      </Listing>
+      {action}
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, Platform, ScrollView, View } from 'react-native';
 import { PhotoViewer } from '../../device/PhotoViewer';
 import { useFormat } from '../../hooks/useFormat';
 import { usePhotoHeaders } from '../../hooks/useThread';
@@ -48,7 +48,7 @@ function Earlier({ earlier }) {
   ) : null;
 }
 
-function NoMessages({ thread: { conversation, error, refetch } }) {
+function NoMessages({ thread: { conversation, error, refetch }, isClosed }) {
   const { t } = useTranslation();
   if (conversation.lastSeq > 0) {
     return error ? (
@@ -57,7 +57,9 @@ function NoMessages({ thread: { conversation, error, refetch } }) {
       <LoadingState />
     );
   }
-  return (
+  return isClosed ? (
+    <EmptyState icon="chatbubbles-outline" title={t('chat.inbox.nothingYet')} />
+  ) : (
     <EmptyState
       icon="chatbubbles-outline"
       title={t('chat.thread.startTitle', {
@@ -72,8 +74,9 @@ export default function MessageList({
   ref,
   userId,
   thread,
+  isClosed,
   onAtEnd,
-  onReport,
+  onHold,
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -89,7 +92,7 @@ export default function MessageList({
   if (rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
-        <NoMessages thread={thread} />
+        <NoMessages thread={thread} isClosed={isClosed} />
       </ScrollView>
     );
   }
@@ -105,6 +108,8 @@ export default function MessageList({
         initialNumToRender={20}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
+        // An iPhone's keyboard has no key that closes it.
+        keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
         maintainVisibleContentPosition={KEEP_PLACE}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
@@ -130,7 +135,7 @@ export default function MessageList({
               isOwn={item.isOwn}
               photoHeaders={photoHeaders}
               onViewPhoto={setViewed}
-              onReport={onReport}
+              onHold={onHold}
             />
           </View>
         )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSubjects } from '../../hooks/useConversations';
+import { usePersonListings } from '../../hooks/usePeople';
 import {
   Banner,
   BottomSheet,
@@ -10,19 +10,14 @@ import {
   Price,
   Row,
 } from '../shared';
-import useStyles from './MessageButton.styles';
+import useStyles from './SubjectSheet.styles';
 
-export default function SubjectSheet({
-  userId,
-  error,
-  isBusy,
-  onChoose,
-  onClose,
-}) {
+/** `onChoose` gets one of the person's listings, or nothing for a general question. */
+export default function SubjectSheet({ userId, onChoose, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const listings = useSubjects(userId);
-  const problem = error ?? listings.error;
+  const listings = usePersonListings(userId);
+  const problem = !listings.firstPage && listings.error;
   return (
     <BottomSheet
       visible
@@ -35,8 +30,7 @@ export default function SubjectSheet({
           icon="chatbubble-ellipses-outline"
           title={t('chat.general')}
           subtitle={t('chat.subject.generalHint')}
-          disabled={isBusy}
-          onPress={() => onChoose({ userId })}
+          onPress={() => onChoose()}
           style={styles.subject}
         />
         {listings.items.map(listing => (
@@ -49,8 +43,7 @@ export default function SubjectSheet({
                 <Price listing={listing} variant="label" />
               ) : undefined
             }
-            disabled={isBusy}
-            onPress={() => onChoose({ listingId: listing.id })}
+            onPress={() => onChoose(listing)}
             style={styles.subject}
           />
         ))}

@@ -80,7 +80,7 @@ test('check 7: an own listing has no Message button', async () => {
   expect(screen.queryByRole('button', { name: 'Message' })).toBeNull();
 });
 
-test('a listing that was sold meanwhile says so at the button', async () => {
+test('a listing that was sold meanwhile says so in place of the field', async () => {
   await launchApp({ user: ben, link: `/l/${listing.id}` });
   await screen.findByRole('button', { name: 'Message' });
   await ana.patch(`/listings/${listing.id}`, { status: 'sold' });
@@ -199,10 +199,117 @@ test('a sale shows in the open thread with the next message, and asks for a rati
   expect(screen.getByText('Sold')).toBeOnTheScreen();
 });
 
-test('holding a message reports it', async () => {
+async function hold(text) {
+  const list = within(screen.getByTestId('messages'));
+  fireEvent(await list.findByText(text), 'longPress');
+}
+
+test('a held message can be copied, and reported if it is someone else’s', async () => {
   await bensQuestion();
   await openThread(ana);
-  const bubble = within(screen.getByTestId('message'));
-  fireEvent(bubble.getByText('Any repairs?'), 'longPress');
+  await send('None');
+  await hold('None');
+  expect(screen.queryByRole('button', { name: 'Report message' })).toBeNull();
+  await press('Copy text');
+  await screen.findByText('Text copied');
+  const clipboard = require('@react-native-clipboard/clipboard');
+  expect(clipboard.setString).toHaveBeenCalledWith('None');
+
+  await hold('Any repairs?');
+  await press('Report message');
   expect(await screen.findByRole('radio', { name: /scam/i })).toBeOnTheScreen();
+});
+
+test('typed text survives a restart as a draft, for its own account only', async () => {
+  await bensQuestion();
+  await openThread(ana);
+  fireEvent.changeText(await field(), 'One small patch');
+
+  await openThread(ben);
+  expect(await field()).toHaveDisplayValue('');
+
+  await launchApp({ user: ana });
+  await press(/^Messages/, 'tab');
+  fireEvent.press(await screen.findByText('Draft: One small patch'));
+  expect(await field()).toHaveDisplayValue('One small patch');
+  await press('Send');
+  await screen.findByLabelText('Sent');
+  await openThread();
+  expect(await field()).toHaveDisplayValue('');
+});
+
+async function askOffline() {
+  await launchApp({ user: ben, link: `/l/${listing.id}` });
+  await screen.findByRole('button', { name: 'Message' });
+  act(() => phone.setOnline(false));
+  await press('Message');
+  await press('Still available?');
+  await screen.findByLabelText('Sending');
+  await launchApp();
+  await press(/^Messages/, 'tab');
+}
+
+test('a conversation started offline waits in Messages through a restart, and then goes', async () => {
+  await askOffline();
+  fireEvent.press(await screen.findByText('Sending: Still available?'));
+  await send('I could come today');
+
+  act(() => phone.setOnline(true));
+  await waitFor(() => expect(screen.getAllByLabelText('Sent')).toHaveLength(2));
+  expect(await ana.getAll('/conversations')).toMatchObject([
+    {
+      listingId: listing.id,
+      lastSeq: 2,
+      lastMessagePreview: 'I could come today',
+    },
+  ]);
+  await press('Back');
+  expect(await screen.findByTestId('conversation-row')).toHaveTextContent(
+    /You: I could come today/,
+  );
+});
+
+test('a first message about gear that was sold meanwhile is shown as not sent', async () => {
+  await askOffline();
+  await ana.patch(`/listings/${listing.id}`, { status: 'sold' });
+  act(() => phone.setOnline(true));
+
+  fireEvent.press(await screen.findByText('Not sent: Still available?'));
+  await screen.findByText('Not sent. This gear is no longer available.');
+  await press('Discard');
+  await press('Back');
+  await screen.findByRole('button', { name: 'Find gear' });
+});
+
+test('Message shows what was written on another device', async () => {
+  await bensQuestion();
+  await launchApp({ user: ben, link: `/l/${listing.id}` });
+  await press('Message');
+  expect(await screen.findByText('Any repairs?')).toBeOnTheScreen();
+});
+
+test('conversations that were only opened are left out, even a whole page of them', async () => {
+  await bensQuestion();
+  for (let count = 0; count < 20; count += 1) {
+    await ana.post('/conversations', { userId: (await server.signUp()).id });
+  }
+  await launchApp({ user: ana });
+  await press(/^Messages/, 'tab');
+  expect(await screen.findByTestId('conversation-row')).toHaveTextContent(
+    /Any repairs/,
+  );
+});
+
+test('a person is blocked and unblocked from the conversation', async () => {
+  await bensQuestion();
+  await openThread(ana);
+  await press('More');
+  await press('Block');
+  await screen.findByText('Block Ben?');
+  await press('Block');
+  await screen.findByText('You blocked Ben');
+  expect(screen.queryByLabelText('Write a message')).toBeNull();
+
+  await press('Unblock');
+  expect(await field()).toBeOnTheScreen();
 });

@@ -5,10 +5,7 @@ export const subjectOf = (t, { listing }) =>
   listing?.title ?? t('chat.general');
 
 export function previewOf(t, conversation) {
-  const { lastSeq, lastSenderId, lastMessagePreview, other } = conversation;
-  if (lastSeq === 0) {
-    return t('chat.inbox.nothingYet');
-  }
+  const { lastSenderId, lastMessagePreview, other } = conversation;
   const text = lastMessagePreview || t('chat.photo');
   return lastSenderId === other.id ? text : t('chat.inbox.own', { text });
 }
@@ -17,8 +14,8 @@ const REASONS = {
   gone: 'chat.refusal.gone',
   forbidden: 'chat.refusal.gone',
   // Text is checked before it is queued, so only a photo can be invalid.
-  validation: 'chat.photoProblem.unreadable',
-  unreadable: 'chat.photoProblem.unreadable',
+  validation: 'photo.unreadable',
+  unreadable: 'photo.unreadable',
 };
 
 /** Why a message failed or a conversation is closed, from its code. */

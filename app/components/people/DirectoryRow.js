@@ -1,19 +1,28 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { CATEGORIES } from '../../../rules/gear/catalogue';
 import { isBusiness } from '../../../rules/schemas/account';
+import { useOpenProfile } from '../../hooks/usePeople';
 import { GearIcon, Icon, RatingSummary, Text } from '../shared';
 import useStyles from './DirectoryRow.styles';
 import FollowButton from './FollowButton';
 import PersonCard from './PersonCard';
 import PlaceLine from './PlaceLine';
 
-function Offers({ user: { offers, wantedCount, activeCount } }) {
+function Offers({ user }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const open = useOpenProfile();
+  const { offers, wantedCount, activeCount } = user;
   return (
-    <View style={styles.offers}>
+    // For the thumb only: keyboards and screen readers have the name's button.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => open(user)}
+      style={styles.offers}
+    >
       {CATEGORIES.filter(category => offers[category]).map(category => (
         <View key={category} style={styles.offer}>
           <GearIcon category={category} size={18} />
@@ -33,7 +42,7 @@ function Offers({ user: { offers, wantedCount, activeCount } }) {
       {activeCount === 0 && (
         <Text variant="caption">{t('people.directory.nothingListed')}</Text>
       )}
-    </View>
+    </Pressable>
   );
 }
 

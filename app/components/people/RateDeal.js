@@ -10,7 +10,7 @@ import { Banner, BottomSheet, Button, Field, FormTextField } from '../shared';
 import { StarPicker } from './Stars';
 
 /** Asks for the rating of one deal. What was typed stays when the sheet closes. */
-export default function RateDeal({ deal }) {
+export default function RateDeal({ deal, withTitle }) {
   const { t } = useTranslation();
   const toast = useToast();
   const rate = useRate(deal.listingId);
@@ -39,7 +39,7 @@ export default function RateDeal({ deal }) {
         <Banner
           icon="star"
           title={t('people.rating.prompt', { name })}
-          text={deal.title}
+          text={withTitle && deal.title}
           action={{
             title: t('people.rating.rate'),
             onPress: () => setOpen(true),

@@ -29,10 +29,9 @@ test('check 10: a blocked user cannot message, and no longer sees the listings',
   await launchApp({ user: ben, place: TARIFA, link: `/u/${ana.id}` });
   await screen.findByText('No gear listed');
   await press('Message');
-  await press(/General question/);
   await screen.findByText('You cannot contact this person.');
   expect(await ana.getAll('/conversations')).toEqual([]);
-  await press('Close');
+  await press('Back');
   await press('Back');
   await screen.findByText('No gear here yet');
   expect(screen.queryByText('Ana’s old kite')).toBeNull();

@@ -2,40 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  canOpenSystemSettings,
-  openSystemSettings,
-} from '../../device/systemSettings';
 import { ActionSheet, Avatar, Banner, Button } from '../shared';
+import { usePhotoPicker } from '../shared/usePhotoPicker';
 import useStyles from './profile.styles';
-
-const SOURCES = { camera: 'camera-outline', library: 'images-outline' };
-
-function Problem({ error }) {
-  const { t } = useTranslation();
-  if (error.code === 'denied') {
-    return (
-      <Banner
-        tone="warning"
-        text={t('people.edit.photoDenied')}
-        action={
-          canOpenSystemSettings && {
-            title: t('people.edit.openSettings'),
-            onPress: openSystemSettings,
-          }
-        }
-      />
-    );
-  }
-  // The server's errors come worded for the user; the picker's do not.
-  const isWorded = error.type === 'refusal' || 'isRetryable' in error;
-  return (
-    <Banner
-      tone="danger"
-      text={isWorded ? error.message : t('people.edit.photoFailed')}
-    />
-  );
-}
 
 /** The form field `avatarKey`: undefined keeps the photo, null removes it. */
 export default function AvatarField({ control, me, upload }) {
@@ -52,15 +21,14 @@ export default function AvatarField({ control, me, upload }) {
     setAvatarUrl(url);
   }
 
+  const picker = usePhotoPicker({
+    onPicked: ([photo]) =>
+      upload.mutate(photo, {
+        onSuccess: ({ key, thumbUrl }) => show(key, thumbUrl),
+      }),
+  });
   const actions = [
-    ...Object.entries(SOURCES).map(([source, icon]) => ({
-      icon,
-      label: t(`people.edit.${source}`),
-      onPress: () =>
-        upload.mutate(source, {
-          onSuccess: photo => photo && show(photo.key, photo.thumbUrl),
-        }),
-    })),
+    ...picker.actions,
     avatarUrl && {
       icon: 'trash-outline',
       label: t('people.edit.removePhoto'),
@@ -78,11 +46,12 @@ export default function AvatarField({ control, me, upload }) {
           variant="plain"
           icon="camera-outline"
           title={title}
-          loading={upload.isPending}
+          loading={upload.isPending || Boolean(picker.picking)}
           onPress={() => setChoosing(true)}
         />
       </View>
-      {error && <Problem error={error} />}
+      {picker.problem ||
+        (error && <Banner tone="danger" text={error.message} />)}
       <ActionSheet
         visible={choosing}
         title={title}

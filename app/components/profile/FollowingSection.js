@@ -3,17 +3,15 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useFollowedGear, useFollowedPeople } from '../../hooks/useFollowing';
+import { useOpenProfile } from '../../hooks/usePeople';
 import { Avatar, EmptyState, ListingGrid, Text, Touchable } from '../shared';
 import useStyles from './FollowingSection.styles';
 
 function FollowedPerson({ user }) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const open = useOpenProfile();
   return (
-    <Touchable
-      onPress={() => navigation.navigate('User', { id: user.id })}
-      style={styles.person}
-    >
+    <Touchable onPress={() => open(user)} style={styles.person}>
       <Avatar user={user} size={56} />
       <Text variant="small" color="text" center numberOfLines={2}>
         {user.displayName}

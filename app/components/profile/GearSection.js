@@ -6,7 +6,7 @@ import { usePersonListings } from '../../hooks/usePeople';
 import { Chip, ChipRow, EmptyState, ListingGrid } from '../shared';
 import useStyles from './profile.styles';
 
-function shelvesOf({ activeCount, categories, soldCount }, t) {
+function shelvesOf({ activeCount, categories = {}, soldCount }, t) {
   return [
     { label: t('people.profile.allGear'), count: activeCount },
     ...CATEGORIES.filter(name => categories[name]).map(name => ({

@@ -40,6 +40,10 @@ export default function OwnMenu({ me }) {
               link('people.own.viewPublic', 'eye-outline', 'User', {
                 id: me.id,
               }),
+              link('people.own.ratings', 'star-outline', 'User', {
+                id: me.id,
+                section: 'ratings',
+              }),
               link('people.profile.followers', 'people-outline', 'Followers'),
               link('people.block.title', 'ban', 'BlockedUsers'),
             ]}

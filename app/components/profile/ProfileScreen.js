@@ -19,6 +19,7 @@ import {
   Segmented,
   SignInPrompt,
 } from '../shared';
+import ContactLine from './ContactLine';
 import FollowingSection from './FollowingSection';
 import OwnMenu from './OwnMenu';
 import useStyles from './profile.styles';
@@ -49,6 +50,7 @@ function OwnProfile({ me }) {
       <ProfileSummary
         withKind
         user={{ ...me, ...profile }}
+        contact={<ContactLine me={me} />}
         onFollowers={() => navigation.navigate('Followers')}
       >
         <EditProfileButton />
@@ -61,7 +63,7 @@ function OwnProfile({ me }) {
       </ProfileSummary>
       <View style={[styles.column, styles.sections]}>
         <MatchesBanner />
-        {deal && <RateDeal key={deal.listingId} deal={deal} />}
+        {deal && <RateDeal key={deal.listingId} deal={deal} withTitle />}
         <Segmented
           label={t('people.profile.sections')}
           value={section}

@@ -22,10 +22,11 @@ function Count({ label, value, onPress }) {
   );
 }
 
-/** The top of a profile. `children` are its buttons. */
+/** The top of a profile. `contact` stands under the bio, and `children` are its buttons. */
 export default function ProfileSummary({
   user,
   withKind,
+  contact,
   onFollowers,
   children,
 }) {
@@ -40,16 +41,22 @@ export default function ProfileSummary({
             <Text role="heading" aria-level={2} variant="title">
               {user.displayName}
             </Text>
-            <PlaceLine place={user.homeSpot} distanceKm={user.distanceKm} />
+            <PlaceLine
+              place={user.homeSpot ?? user.place}
+              distanceKm={user.distanceKm}
+            />
             <Standing long={!withKind} user={user} />
           </View>
         </View>
         {Boolean(user.bio) && <Text selectable>{user.bio}</Text>}
+        {contact}
         <View style={styles.counts}>
           <Count label={t('people.profile.active')} value={user.activeCount} />
           <Count label={t('people.profile.sold')} value={user.soldCount} />
           <Count
-            label={t('people.profile.followers')}
+            label={t('people.profile.followerCount', {
+              count: user.followerCount ?? 0,
+            })}
             value={user.followerCount}
             onPress={onFollowers}
           />

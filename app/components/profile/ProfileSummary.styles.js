@@ -15,6 +15,13 @@ export default themedStyles(({ colors, size, space }) => ({
   },
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: space.xxs },
+  contact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    marginVertical: -space.sm,
+  },
   counts: {
     flexDirection: 'row',
     paddingTop: space.sm,

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSetBlocked } from '../../hooks/useBlocks';
+import { useIsBlocked } from '../../hooks/useBlocks';
 import { useContact } from '../../hooks/useContact';
 import { useMe } from '../../hooks/useMe';
 import MessageButton from '../chat/MessageButton';
+import BlockedNotice from '../people/BlockedNotice';
 import FollowButton from '../people/FollowButton';
-import { Banner, Button, IconButton } from '../shared';
+import { Button, IconButton } from '../shared';
 import useStyles from './profile.styles';
 
 export function EditProfileButton() {
@@ -23,41 +24,23 @@ export function EditProfileButton() {
   );
 }
 
-function BlockedNotice({ user }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const setBlocked = useSetBlocked(user);
-  return (
-    <Banner
-      tone="warning"
-      icon="ban"
-      title={t('people.block.isBlocked', { name: user.displayName })}
-      action={{
-        title: t('people.block.unblock'),
-        loading: setBlocked.isPending,
-        onPress: () => setBlocked.mutate(false),
-      }}
-      style={styles.fill}
-    />
-  );
-}
-
 /** The ways to keep in touch with the person of a public profile. */
 export default function UserButtons({ user }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const me = useMe();
   const { call, visit } = useContact();
+  const isBlocked = useIsBlocked(user);
   if (me?.id === user.id) {
     return <EditProfileButton />;
   }
-  if (user.blocked) {
-    return <BlockedNotice user={user} />;
+  if (isBlocked) {
+    return <BlockedNotice user={user} style={styles.fill} />;
   }
   return (
     <>
       <FollowButton prominent user={user} style={styles.grow} />
-      <MessageButton user={user} style={styles.growingFrame} />
+      <MessageButton user={user} style={styles.grow} />
       {user.phone && (
         <IconButton
           variant="outline"

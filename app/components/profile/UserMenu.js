@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSetBlocked } from '../../hooks/useBlocks';
 import { useMe } from '../../hooks/useMe';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useShare } from '../../hooks/useShare';
+import { useBlockAction } from '../people/useBlockAction';
 import ReportSheet from '../report/ReportSheet';
-import { ActionSheet, IconButton, useConfirm } from '../shared';
+import { ActionSheet, IconButton } from '../shared';
 import useStyles from './profile.styles';
 
 /** Share, Report and Block, in the header of a public profile. */
@@ -14,24 +14,11 @@ export default function UserMenu({ user }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const me = useMe();
-  const confirm = useConfirm();
   const requireSignIn = useRequireSignIn();
-  const setBlocked = useSetBlocked(user);
+  const block = useBlockAction(user);
   const { shareUser } = useShare();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-
-  async function askToBlock() {
-    const agreed = await confirm({
-      title: t('people.block.question', { name: user.displayName }),
-      message: t('people.block.effect'),
-      confirmLabel: t('people.block.block'),
-      danger: true,
-    });
-    if (agreed) {
-      setBlocked.mutate(true);
-    }
-  }
 
   const actions = [
     {
@@ -39,18 +26,7 @@ export default function UserMenu({ user }) {
       icon: 'flag-outline',
       onPress: () => requireSignIn(() => setSheet('report')),
     },
-    user.blocked
-      ? {
-          label: t('people.block.unblock'),
-          icon: 'lock-open-outline',
-          onPress: () => setBlocked.mutate(false),
-        }
-      : {
-          label: t('people.block.block'),
-          icon: 'ban',
-          danger: true,
-          onPress: () => requireSignIn(askToBlock),
-        },
+    block,
   ];
 
   return (

@@ -25,10 +25,12 @@ const SECTIONS = {
   about: AboutSection,
 };
 
-function Profile({ user }) {
+function Profile({ user, firstSection }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [section, setSection] = useState('gear');
+  const [section, setSection] = useState(
+    Object.keys(SECTIONS).includes(firstSection) ? firstSection : 'gear',
+  );
   const Section = SECTIONS[section];
   const header = (
     <>
@@ -51,7 +53,7 @@ function Profile({ user }) {
   return <Section user={user} header={header} />;
 }
 
-export default function UserScreen({ route }) {
+export default function UserScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { data, error, refetch } = useProfile(route.params.id);
   const isGone = error?.code === 'not_found';
@@ -59,7 +61,7 @@ export default function UserScreen({ route }) {
 
   function body() {
     if (user) {
-      return <Profile user={user} />;
+      return <Profile user={user} firstSection={route.params.section} />;
     }
     if (isGone) {
       return (
@@ -67,6 +69,16 @@ export default function UserScreen({ route }) {
           icon="person-outline"
           title={t('people.profile.gone')}
           text={t('people.profile.goneText')}
+          actions={[
+            {
+              title: t('people.own.findPeople'),
+              onPress: () =>
+                navigation.popTo('Tabs', {
+                  screen: 'FeedTab',
+                  params: { screen: 'People', initial: false, pop: true },
+                }),
+            },
+          ]}
         />
       );
     }

@@ -14,7 +14,6 @@ export default themedStyles(({ size, space }) => ({
   chips: { paddingBottom: space.xs },
   headerButtons: { flexDirection: 'row' },
   grow: { flexGrow: 1, paddingHorizontal: space.sm },
-  growingFrame: { flexGrow: 1 },
   fill: { flex: 1 },
   centred: { alignItems: 'center' },
 }));

@@ -1,0 +1,3 @@
+import { themedStyles } from '../../context/theme';
+
+export default themedStyles(() => ({ subject: { paddingHorizontal: 0 } }));
