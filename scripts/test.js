@@ -1,22 +1,8 @@
 // Runs every check, or those whose names are given: `npm test -- server browser`.
-import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 import { findChromium } from '../e2e/support/chromium.js';
+import { findMinio } from './minio.js';
 import { findPostgres, hasPostgis, startPostgres } from './postgres.js';
-import { ROOT, succeeds } from './programs.js';
-
-const CONCURRENCY = Math.max(1, Math.floor(availableParallelism() / 2));
-
-function nodeTests(folder, { env, recursive = true } = {}) {
-  const files = readdirSync(join(ROOT, folder), { recursive })
-    .filter(file => file.endsWith('.test.js'))
-    .map(file => join(folder, file));
-  return succeeds(
-    `node --test --test-reporter=spec --test-concurrency=${CONCURRENCY} ${files.join(' ')}`,
-    env,
-  );
-}
+import { CONCURRENCY, nodeTests, succeeds } from './programs.js';
 
 async function serverOnPostgres() {
   const postgres = await startPostgres({
@@ -37,6 +23,9 @@ const needsPostgres = () => !findPostgres() && 'PostgreSQL';
 
 const needsPostgis = () => needsPostgres() || (!hasPostgis() && 'PostGIS');
 
+const needsPostgresAndMinio = () =>
+  needsPostgres() || (!findMinio() && 'MinIO');
+
 const CHECKS = [
   {
     name: 'lint',
@@ -47,6 +36,16 @@ const CHECKS = [
   { name: 'spots', run: () => nodeTests('scripts') },
   { name: 'server', run: () => nodeTests('server') },
   { name: 'postgres', run: serverOnPostgres, missing: needsPostgres },
+  {
+    name: 'cluster',
+    run: () => nodeTests('e2e/cluster'),
+    missing: needsPostgresAndMinio,
+  },
+  {
+    name: 'faults',
+    run: () => succeeds('node e2e/faults/run.js --rounds 3'),
+    missing: needsPostgresAndMinio,
+  },
   {
     name: 'phone',
     run: () =>
@@ -61,6 +60,7 @@ const CHECKS = [
     run: () => succeeds('node bench/run.js --listings 2000 --check'),
     missing: needsPostgis,
   },
+  { name: 'package', run: () => nodeTests('e2e/package') },
 ];
 
 const wanted = process.argv.slice(2);
