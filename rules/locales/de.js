@@ -9,7 +9,7 @@ import feed from './de/feed.js';
 import listing from './de/listing.js';
 import browse from './de/browse.js';
 import post from './de/post.js';
-import photo from './de/photo.js';
+import picker from './de/picker.js';
 import people from './de/people.js';
 import chat from './de/chat.js';
 import matches from './de/matches.js';
@@ -29,7 +29,7 @@ export default {
   listing,
   browse,
   post,
-  photo,
+  picker,
   people,
   chat,
   matches,

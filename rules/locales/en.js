@@ -9,7 +9,7 @@ import feed from './en/feed.js';
 import listing from './en/listing.js';
 import browse from './en/browse.js';
 import post from './en/post.js';
-import photo from './en/photo.js';
+import picker from './en/picker.js';
 import people from './en/people.js';
 import chat from './en/chat.js';
 import matches from './en/matches.js';
@@ -29,7 +29,7 @@ export default {
   listing,
   browse,
   post,
-  photo,
+  picker,
   people,
   chat,
   matches,

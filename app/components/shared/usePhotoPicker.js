@@ -15,11 +15,11 @@ function PickProblem({ source, code = 'unreadable' }) {
   return (
     <Banner
       tone="warning"
-      text={t(denied ? `photo.denied.${source}` : `photo.${code}`)}
+      text={t(denied ? `picker.denied.${source}` : `picker.${code}`)}
       action={
         denied &&
         canOpenSystemSettings && {
-          title: t('photo.openSettings'),
+          title: t('picker.openSettings'),
           onPress: openSystemSettings,
         }
       }
@@ -54,7 +54,7 @@ export function usePhotoPicker({ limit = 1, onPicked }) {
     actions: Object.entries(ICONS).map(([id, icon]) => ({
       id,
       icon,
-      label: t(`photo.${id}`),
+      label: t(`picker.${id}`),
       onPress: () => pick(id),
     })),
     picking,
