@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suggestionsFor } from './draftSuggestions.js';
 import {
   fillFromTitle,
   otherSizeInTitle,
@@ -129,16 +128,3 @@ for (const [category, title, size, expected] of [
   test(`"${title}" without its size`, () =>
     assert.equal(titleWithoutSize({ category, title, size }), expected));
 }
-
-test('suggests brands, then the models of that brand', () => {
-  const labels = (name, values) =>
-    suggestionsFor(name, { ...blank, category: 'kite', ...values }).map(
-      ({ label }) => label,
-    );
-  assert.equal(labels('brand', { brand: 'cabrina' })[0], 'Cabrinha');
-  assert.deepEqual(labels('brand', { brand: 'Cabrinha' }), []);
-  assert.ok(
-    labels('model', { brand: 'Cabrinha', model: 'sw' }).includes('Switchblade'),
-  );
-  assert.deepEqual(labels('model', { brand: 'Homemade', model: 'sw' }), []);
-});

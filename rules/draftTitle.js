@@ -13,6 +13,8 @@ const BLANKS = {
 };
 const LONGEST_SIZE_WORDS = 5;
 const UNIT = /^(?:[cmq]?m[²2]?|sqm|l|lit(?:er|re)s?)[,;]?$/i;
+const AFTER_THE_NAME =
+  / (?:(?:19|20)\d\d|with|without|mit|ohne|in[ck]l)\b|,| [+&(-]|$/i;
 
 const read = (title, category) =>
   readTitle(title.slice(0, TEXT_LENGTH.title.max), { category });
@@ -47,6 +49,32 @@ export function fillFromTitle(values) {
       next.facts[name] = next.fromTitle[name] = facts[name];
   }
   return next;
+}
+
+/** The values after the poster's own entries, which the title then leaves alone. */
+export function withEntries(values, entries) {
+  const fromTitle = Object.fromEntries(
+    Object.entries(values.fromTitle).filter(([name]) => !(name in entries)),
+  );
+  if ('subtype' in entries || 'facts' in entries) {
+    // These belong to the category, which must then stay too.
+    delete fromTitle.category;
+  }
+  const next = { ...values, ...entries, fromTitle };
+  const rereads = 'title' in entries || 'category' in entries;
+  return rereads ? fillFromTitle(next) : next;
+}
+
+/** The entries that give a listing this size: in the title, where cards show it. */
+export function sizeEntries(values, size) {
+  const typed = values.title.trim();
+  const modelAt = typed.toLowerCase().indexOf(values.model.toLowerCase());
+  const from = Math.max(0, modelAt);
+  const end = from + typed.slice(from).search(AFTER_THE_NAME);
+  const title = `${typed.slice(0, end)} ${size}${typed.slice(end)}`;
+  if (title.length > TEXT_LENGTH.title.max) return { size };
+  const isRead = withEntries(values, { title }).size === size;
+  return isRead ? { title } : { title, size };
 }
 
 /** The size in the title, if the size field says another. */

@@ -103,6 +103,7 @@ export function draftProblems(values, t, now) {
   return {
     ...(error && fieldProblems(error, t)),
     ...(problem && { price: t(problem) }),
+    ...(!values.title.trim() && { title: t('post.problem.title') }),
     ...(!values.category && { category: t('post.problem.category') }),
     ...(!values.location && { location: t('post.problem.location') }),
   };

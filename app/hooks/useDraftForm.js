@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { fillFromTitle } from '../../rules/draftTitle';
+import { withEntries } from '../../rules/draftTitle';
 import { draftProblems, hasContent } from '../../rules/draftValues';
 import { i18n } from '../config/i18n';
 import { draftById, setDraftEntry } from '../context/drafts';
@@ -65,23 +65,11 @@ export function useDraftForm({ id, listingId, start }) {
     submitCount,
     whenValid: action => form.handleSubmit(() => action())(),
     save,
-    /**
-     * Sets fields as the poster's own entries, which the title then leaves alone.
-     * After a wait, pass a function of the values as they are by then.
-     */
+    /** Takes the poster's entries. After a wait, pass a function of the values as they are by then. */
     change(update) {
       const before = snapshot();
-      const changes = typeof update === 'function' ? update(before) : update;
-      const fromTitle = Object.fromEntries(
-        Object.entries(before.fromTitle).filter(([name]) => !(name in changes)),
-      );
-      if ('subtype' in changes || 'facts' in changes) {
-        // These belong to the category, which must then stay too.
-        delete fromTitle.category;
-      }
-      const next = { ...before, ...changes, fromTitle };
-      const rereads = 'title' in changes || 'category' in changes;
-      apply(rereads ? fillFromTitle(next) : next);
+      const entries = typeof update === 'function' ? update(before) : update;
+      apply(withEntries(before, entries));
     },
   };
 }

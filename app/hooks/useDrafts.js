@@ -8,6 +8,10 @@ import { useToast } from './useToast';
 export { discardDraft, editDraftId } from '../service/drafts';
 export { prefillOf } from '../service/postPrefill';
 
+/** The params that open the post form on a draft. */
+export const formParamsOf = ({ id, listingId }) =>
+  listingId ? { edit: listingId } : { draft: id };
+
 /** The account's drafts, last changed first. */
 export function useDrafts() {
   const drafts = useDraftStore(state => state.drafts);

@@ -10,7 +10,7 @@ import { useFormat } from './useFormat';
 import { useToast } from './useToast';
 
 /** Publishes a valid form, and leaves it unless something there needs the poster. */
-export function usePublishDraft({ id, listingId, save }) {
+export function usePublishDraft({ id, listingId, isSimilar, save }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -25,6 +25,16 @@ export function usePublishDraft({ id, listingId, save }) {
         : t(waiting),
     );
     navigation.goBack();
+  }
+
+  function show(listing) {
+    if (isSimilar) {
+      // Or a rack of twelve would leave twelve listings to go back through.
+      navigation.popToTop();
+      navigation.navigate('Listing', { id: listing.id });
+    } else {
+      navigation.popTo('Listing', { id: listing.id });
+    }
   }
 
   function takeBack() {
@@ -46,7 +56,7 @@ export function usePublishDraft({ id, listingId, save }) {
     if (listing) {
       success();
       toast.success(t(listingId ? 'post.toast.saved' : 'post.toast.posted'));
-      navigation.popTo('Listing', { id: listing.id });
+      show(listing);
       return;
     }
     if (draftById(id)?.state !== 'queued') {

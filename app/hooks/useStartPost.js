@@ -5,7 +5,7 @@ import { useRequireSignIn } from './useRequireSignIn';
 
 /**
  * Gives `startPost(prefill?)`, which opens the form, after sign-in if need be.
- * `prefill` holds listing fields as the API names them.
+ * `prefill` holds listing fields as the API names them, or `similarTo`: a form's values to copy.
  */
 export function useStartPost() {
   const navigation = useNavigation();

@@ -1,3 +1,4 @@
+import { similarValues } from '../../rules/draftSimilar';
 import { valuesOf } from '../../rules/draftValues';
 import { snapToGrid } from '../../rules/geo';
 
@@ -9,6 +10,9 @@ function postablePlace(place, homeSpot) {
 
 /** What the form of a new listing begins with. */
 export function startValues({ prefill = {}, homeSpot, activePlace }) {
+  if (prefill.similarTo) {
+    return similarValues(prefill.similarTo);
+  }
   const { brand, model, size } = prefill;
   const place = prefill.location ?? homeSpot ?? activePlace;
   return valuesOf({

@@ -44,17 +44,22 @@ function letterBands(prefix) {
   }));
 }
 
+const inUnit = (unit, sizes) => sizes.map(size => `${size} ${unit}`);
+const COMMON_LETTERS = LETTER_SIZES.slice(1);
+
 /**
  * Everything that differs between kinds of gear. `measures` gives the ways a size can be stated,
  * with the believable range of each; `main` is in `unit`. `withoutUnit` says which measure a
  * bare number is where the ranges overlap. `titleWords` (folded) name the category
- * or one of its sub-types in a title.
+ * or one of its sub-types in a title. The post form offers any `commonSizes` as chips.
+ * A category also needs its icon in app/constants/gearLooks.js, and its texts under `gear`.
  */
 export const CATALOGUE = {
   kite: {
     subtypes: ['inflatable', 'foil_kite', 'trainer'],
     unit: 'm²',
     sizeExample: '9 m²',
+    commonSizes: inUnit('m²', [6, 7, 8, 9, 10, 11, 12, 13, 14]),
     measures: { main: [1, 25] },
     sizeBands: bandsAt('kite', 'main', [5, 7, 9, 11, 13]),
     facts: ['barIncluded', 'repairs'],
@@ -90,6 +95,7 @@ export const CATALOGUE = {
     subtypes: ['inflatable_wing', 'parawing'],
     unit: 'm²',
     sizeExample: '4.5 m²',
+    commonSizes: inUnit('m²', [3, 3.5, 4, 4.5, 5, 5.5, 6, 7]),
     measures: { main: [1, 10] },
     sizeBands: bandsAt('wing', 'main', [3, 4, 5, 6, 7]),
     facts: ['repairs'],
@@ -137,6 +143,7 @@ export const CATALOGUE = {
     subtypes: ['waist', 'seat', 'wing_harness'],
     unit: null,
     sizeExample: 'M',
+    commonSizes: COMMON_LETTERS,
     measures: { letter: LETTER_SIZES },
     sizeBands: letterBands('harness'),
     facts: ['fit'],
@@ -151,6 +158,7 @@ export const CATALOGUE = {
     subtypes: ['full_suit', 'shorty', 'drysuit', 'neoprene_top'],
     unit: null,
     sizeExample: '5/4 M',
+    commonSizes: COMMON_LETTERS,
     measures: { letter: LETTER_SIZES, thickness: [0.5, 7] },
     sizeBands: letterBands('wetsuit'),
     facts: ['fit', 'repairs'],

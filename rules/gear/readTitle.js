@@ -1,3 +1,4 @@
+import { FIRST_GEAR_YEAR } from '../limits.js';
 import { brandInYear } from './brandLookup.js';
 import { CATALOGUE, CATEGORIES } from './catalogue.js';
 import { findMeasures } from './measures.js';
@@ -5,7 +6,6 @@ import { plainSizeText, readSize } from './readSize.js';
 import { readTitleFacts } from './titleFacts.js';
 import { findNames } from './titleNames.js';
 
-const FIRST_YEAR = 1995;
 // These also name the sport, as in "kite helmet".
 const SPORTS = ['kite', 'wing', 'foil'];
 
@@ -97,7 +97,8 @@ function takeYear(text, category, currentYear) {
   const take = (whole, lead, digits) => {
     const year = Number(digits.padStart(4, '20'));
     const isFoilArea = category === 'foil' && year <= 2010;
-    if (year < FIRST_YEAR || year > currentYear + 1 || isFoilArea) return whole;
+    if (year < FIRST_GEAR_YEAR || year > currentYear + 1 || isFoilArea)
+      return whole;
     years.push(year);
     return `${lead};`;
   };

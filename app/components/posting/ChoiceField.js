@@ -1,4 +1,6 @@
-import { Chip, ChipRow, Field } from '../shared';
+import { View } from 'react-native';
+import { Chip, Field } from '../shared';
+import useStyles from './PostForm.styles';
 
 /** One answer out of a few. Unless it is `required`, a second tap takes it back. */
 export default function ChoiceField({
@@ -10,9 +12,10 @@ export default function ChoiceField({
   required,
   ...field
 }) {
+  const styles = useStyles();
   return (
     <Field label={label} {...field}>
-      <ChipRow wrap>
+      <View role="radiogroup" aria-label={label} style={styles.choices}>
         {choices.map(choice => (
           <Chip
             key={choice}
@@ -24,7 +27,7 @@ export default function ChoiceField({
             }
           />
         ))}
-      </ChipRow>
+      </View>
     </Field>
   );
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { suggestionsFor } from '../../../rules/draftSuggestions';
-import { isFromTitle, otherSizeInTitle } from '../../../rules/draftTitle';
-import { CATALOGUE, CONDITIONS, FACTS } from '../../../rules/gear/catalogue';
+import { isFromTitle } from '../../../rules/draftTitle';
+import { CATALOGUE, FACTS } from '../../../rules/gear/catalogue';
 import { readSize } from '../../../rules/gear/readSize';
-import { Banner, Card, Chip, ChipRow, Icon, TextField } from '../shared';
+import { Card, Chip, ChipRow, Icon, TextField } from '../shared';
 import ChoiceField from './ChoiceField';
 import useStyles from './PostForm.styles';
 
@@ -19,15 +19,13 @@ function sizeHint({ category, size }, t) {
     : t('post.form.sizeUnread');
 }
 
-/** Brand, model, size, year and condition, and what buyers ask about this kind of gear. */
+/** All that is optional: what the title may have filled, and what buyers ask about this gear. */
 export default function DetailFields({ values, errors, change, anchor }) {
   const styles = useStyles();
   const { t } = useTranslation();
   // Not cleared on blur: in a browser the blur comes before the tap on a suggestion.
   const [lastFocused, setLastFocused] = useState(null);
   const gear = CATALOGUE[values.category];
-  const selling = values.type === 'sell';
-  const otherSize = otherSizeInTitle(values);
   const suggestions = ['brand', 'model'].includes(lastFocused)
     ? suggestionsFor(lastFocused, values)
     : [];
@@ -59,7 +57,7 @@ export default function DetailFields({ values, errors, change, anchor }) {
   }
 
   return (
-    <Card style={styles.section}>
+    <Card title={t('post.form.details')} style={styles.section}>
       <View {...anchor('brand', 'model')} style={styles.pair}>
         <TextField {...textField('brand')} autoCapitalize="words" />
         <TextField {...textField('model')} autoCapitalize="words" />
@@ -85,33 +83,37 @@ export default function DetailFields({ values, errors, change, anchor }) {
         />
         <TextField {...textField('year')} inputMode="numeric" />
       </View>
-      {otherSize && (
-        <Banner
-          tone="warning"
-          text={t('post.form.otherSize', { size: otherSize })}
-        />
-      )}
-      <View {...anchor('condition', 'facts')} style={styles.section}>
-        <ChoiceField
-          label={t('gear.field.condition')}
-          choices={CONDITIONS}
-          labelOf={condition => t(`gear.condition.${condition}`)}
-          required={selling}
-          hint={!selling && t('post.form.anyCondition')}
-          value={values.condition}
-          error={errors.condition}
-          onChange={condition => change({ condition })}
-        />
-        {gear?.facts.map(name => (
+      {gear && (
+        <View {...anchor('subtype', 'facts')} style={styles.section}>
           <ChoiceField
-            key={name}
-            label={t(`gear.fact.${name}.label`)}
-            choices={FACTS[name]}
-            labelOf={choice => t(`gear.fact.${name}.${choice}`)}
-            value={values.facts[name]}
-            onChange={choice => answer(name, choice)}
+            label={t('gear.field.subtype')}
+            choices={gear.subtypes}
+            labelOf={subtype => t(`gear.subtype.${subtype}`)}
+            value={values.subtype}
+            error={errors.subtype}
+            onChange={subtype => change({ subtype })}
           />
-        ))}
+          {gear.facts.map(name => (
+            <ChoiceField
+              key={name}
+              label={t(`gear.fact.${name}.label`)}
+              choices={FACTS[name]}
+              labelOf={choice => t(`gear.fact.${name}.${choice}`)}
+              value={values.facts[name]}
+              onChange={choice => answer(name, choice)}
+            />
+          ))}
+        </View>
+      )}
+      <View {...anchor('description')}>
+        <TextField
+          multiline
+          label={t('post.form.description')}
+          placeholder={t(`post.form.descriptionExample.${values.type}`)}
+          value={values.description}
+          error={errors.description}
+          onChangeText={description => change({ description })}
+        />
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDraftStore } from '../../context/drafts';
 import { CachedImage } from '../../device/CachedImage';
 import { useDraftPhotoUri } from '../../hooks/useDraftPhotos';
+import { formParamsOf } from '../../hooks/useDrafts';
 import { useFormat } from '../../hooks/useFormat';
 import { Icon, IconButton, ListingThumb, Text } from '../shared';
 import useStyles, { THUMB_SIZE } from './MyListings.styles';
@@ -57,7 +58,7 @@ export default function DraftRow({ draft }) {
   const navigation = useNavigation();
   const discard = useDiscardDraft();
   const [icon, color, standing] = useStanding(draft);
-  const { id, listingId, values } = draft;
+  const { values } = draft;
   const title = values.title.trim() || t('post.draft.untitled');
   const [cover] = values.photos;
   return (
@@ -74,12 +75,7 @@ export default function DraftRow({ draft }) {
         )
       }
       title={title}
-      onPress={() =>
-        navigation.navigate(
-          'PostForm',
-          listingId ? { edit: listingId } : { draft: id },
-        )
-      }
+      onPress={() => navigation.navigate('PostForm', formParamsOf(draft))}
       right={
         <IconButton
           icon="trash-outline"

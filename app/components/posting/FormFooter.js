@@ -29,13 +29,13 @@ export default function FormFooter({
           {t('post.form.problems', { count: problemCount })}
         </Text>
       )}
-      <View style={styles.pair}>
+      <View style={styles.actions}>
         {isPublishing ? (
           <Button
             variant="secondary"
             title={t('post.form.background')}
             onPress={() => navigation.goBack()}
-            style={styles.half}
+            style={styles.action}
           />
         ) : (
           !isEdit && (
@@ -43,7 +43,7 @@ export default function FormFooter({
               variant="secondary"
               title={t('post.form.saveDraft')}
               onPress={onSaveDraft}
-              style={styles.half}
+              style={styles.action}
             />
           )
         )}
@@ -51,7 +51,7 @@ export default function FormFooter({
           title={t(isEdit ? 'post.form.saveChanges' : 'post.form.publish')}
           loading={isPublishing}
           onPress={onPublish}
-          style={styles.half}
+          style={styles.mainAction}
         />
       </View>
     </>

@@ -5,44 +5,79 @@ import { draftById, useDraftStore } from '../../context/drafts';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useFormat } from '../../hooks/useFormat';
 import { useOwnSummary } from '../../hooks/useOwnListings';
+import { useStartPost } from '../../hooks/useStartPost';
 import { Banner } from '../shared';
 
 const NEAR_LIMIT = 3;
 
-function LimitNotice() {
+function LimitNotice({ id }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { postsLeft, activeLeft, retryAt } = useOwnSummary() ?? {};
+  const navigation = useNavigation();
+  const summary = useOwnSummary();
+  const waiting = useDrafts().filter(
+    draft => draft.state === 'queued' && !draft.listingId && draft.id !== id,
+  ).length;
+  if (!summary) {
+    return null;
+  }
+  const { retryAt } = summary;
+  const postsLeft = summary.postsLeft - waiting;
+  const activeLeft = summary.activeLeft - waiting;
+  const isFull = activeLeft <= 0;
   const text =
-    (activeLeft === 0 && t('post.limit.noneActive')) ||
-    (postsLeft === 0 &&
+    (isFull && t('post.limit.noneActive')) ||
+    (retryAt &&
       t('post.limit.noPosts', { time: format.dayAndTime(retryAt) })) ||
+    (postsLeft <= 0 && t('post.limit.allQueued')) ||
     (postsLeft <= NEAR_LIMIT && t('post.limit.posts', { count: postsLeft })) ||
     (activeLeft <= NEAR_LIMIT && t('post.limit.active', { count: activeLeft }));
-  return text ? <Banner tone="warning" text={text} /> : null;
+  const toMyListings = {
+    title: t('post.limit.myListings'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }),
+  };
+  return text ? (
+    <Banner tone="warning" text={text} action={isFull && toMyListings} />
+  ) : null;
 }
 
-function UnfinishedNotice({ id }) {
+/** Offers to carry on with the last draft, or to copy it if it only waits to go out. */
+function LastDraftNotice({ id }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const startPost = useStartPost();
   const drafts = useDrafts();
   // Fixed when the form opens, so that the fields do not jump under the first keystroke.
-  const [offered] = useState(
+  const [last] = useState(
     () =>
       !draftById(id) &&
-      drafts.find(draft => draft.state === 'editing' && !draft.listingId),
+      drafts.find(draft => !draft.listingId && draft.state !== 'refused'),
   );
-  return offered ? (
+  if (!last) {
+    return null;
+  }
+  const [icon, title, label, onPress] =
+    last.state === 'queued'
+      ? [
+          'copy',
+          t('post.form.another'),
+          t('post.draft.copy'),
+          () => startPost({ similarTo: last.values }),
+        ]
+      : [
+          'document-text',
+          t('post.form.unfinished'),
+          t('post.draft.continue'),
+          () => navigation.setParams({ draft: last.id }),
+        ];
+  return (
     <Banner
-      icon="document-text"
-      title={t('post.form.unfinished')}
-      text={offered.values.title}
-      action={{
-        title: t('post.draft.continue'),
-        onPress: () => navigation.setParams({ draft: offered.id }),
-      }}
+      icon={icon}
+      title={title}
+      text={last.values.title}
+      action={{ title: label, onPress }}
     />
-  ) : null;
+  );
 }
 
 /** What the poster should know before filling in the form. */
@@ -71,8 +106,8 @@ export default function FormNotices({ id, isEdit, isSimilar, isPublishing }) {
         <Banner text={t('post.form.keptChanges')} />
       )}
       {isSimilar && <Banner icon="copy" text={t('post.form.similar')} />}
-      {!isEdit && !refusal && <LimitNotice />}
-      {!isEdit && !isSimilar && <UnfinishedNotice id={id} />}
+      {!isEdit && !refusal && <LimitNotice id={id} />}
+      {!isEdit && !isSimilar && <LastDraftNotice id={id} />}
     </>
   );
 }

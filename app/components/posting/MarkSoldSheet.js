@@ -35,7 +35,7 @@ function BuyerRow({ chosen, ...row }) {
   );
 }
 
-/** Asks who bought it. Selling is final, so this is also the confirmation. */
+/** Confirms a sale, which is final, and asks who bought it if anyone wrote.  */
 export default function MarkSoldSheet({ listing, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -55,7 +55,7 @@ export default function MarkSoldSheet({ listing, onClose }) {
   return (
     <BottomSheet
       visible
-      title={t(`${words}.question`)}
+      title={t(`${words}.title`)}
       onClose={onClose}
       footer={
         <Button
@@ -69,10 +69,10 @@ export default function MarkSoldSheet({ listing, onClose }) {
       <Text color="muted">
         {t('post.sold.final', { title: listing.title })}
       </Text>
-      {enquirers.isLoading ? (
-        <LoadingState />
-      ) : (
+      {enquirers.isLoading && <LoadingState />}
+      {people.length > 0 && (
         <View role="radiogroup" aria-label={t(`${words}.question`)}>
+          <Text variant="label">{t(`${words}.question`)}</Text>
           {people.map(person => (
             <BuyerRow
               key={person.id}

@@ -1,13 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrafts } from '../../hooks/useDrafts';
-import {
-  useOwnListings,
-  useOwnSummary,
-  useRenewAll,
-} from '../../hooks/useOwnListings';
+import { useOwnListings, useOwnSummary } from '../../hooks/useOwnListings';
 import { useStartPost } from '../../hooks/useStartPost';
-import { useToast } from '../../hooks/useToast';
 import {
   ActionSheet,
   Banner,
@@ -18,54 +13,12 @@ import {
 } from '../shared';
 import DraftRow from './DraftRow';
 import useStyles from './MyListings.styles';
+import { RenewAll, UnsentNotice } from './MyListingsNotices';
 import OwnListingRow from './OwnListingRow';
 import { useOwnerActions } from './useOwnerActions';
 
 const TABS = ['active', 'paused', 'sold', 'draft'];
 const TABS_WHEN_FILLED = ['expired', 'hidden'];
-
-function RenewAll({ count }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const toast = useToast();
-  const renewAll = useRenewAll();
-  const renew = () =>
-    renewAll.mutateAsync().then(
-      ({ renewed, left }) =>
-        left > 0
-          ? toast.info(t('post.toast.renewedSome', { renewed, left }))
-          : toast.success(t('post.toast.renewedAll', { count: renewed })),
-      error => toast.error(error.message),
-    );
-  return (
-    <Banner
-      tone="warning"
-      icon="time"
-      text={t('post.mine.expired', { count })}
-      action={{
-        title: t('post.mine.renewAll'),
-        loading: renewAll.isPending,
-        onPress: renew,
-      }}
-      style={styles.notice}
-    />
-  );
-}
-
-function UnsentNotice({ drafts, onShow }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const countOf = state => drafts.filter(draft => draft.state === state).length;
-  const state = ['refused', 'queued'].find(countOf);
-  return state ? (
-    <Banner
-      tone={state === 'refused' ? 'danger' : 'accent'}
-      text={t(`post.mine.${state}`, { count: countOf(state) })}
-      action={{ title: t('post.mine.show'), onPress: onShow }}
-      style={styles.notice}
-    />
-  ) : null;
-}
 
 /** The owner's listings by state, and the drafts on this device, below `header`. */
 export default function MyListings({ header }) {

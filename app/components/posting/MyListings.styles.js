@@ -39,5 +39,13 @@ export default themedStyles(({ colors, radius, shadow, space }) => ({
   standing: { flexDirection: 'row', gap: space.xs },
   grow: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  barButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  term: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
+  shortcut: { paddingHorizontal: space.xs },
   buyer: { paddingHorizontal: 0 },
 }));

@@ -2,7 +2,7 @@ import { themedStyles } from '../../context/theme';
 
 export default themedStyles(({ colors, radius, size, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
-  cell: { width: '33.33%', maxWidth: 160, padding: space.xs },
+  cell: { width: '25%', minWidth: 84, padding: space.xs },
   tile: {
     aspectRatio: 1,
     overflow: 'hidden',
@@ -30,17 +30,24 @@ export default themedStyles(({ colors, radius, size, space }) => ({
     backgroundColor: colors.muted,
   },
   bar: { height: '100%', backgroundColor: colors.onFill },
-  cover: { position: 'absolute', left: 6, bottom: 6, pointerEvents: 'none' },
+  waiting: {
+    position: 'absolute',
+    top: space.xs,
+    left: space.xs,
+    pointerEvents: 'none',
+  },
+  cover: { position: 'absolute', left: 4, bottom: 4, pointerEvents: 'none' },
+  // Over the corner, so that a tap on the middle of a small tile never removes it.
   remove: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -space.sm,
+    right: -space.sm,
     width: size.touch,
     height: size.touch,
-    alignItems: 'flex-end',
-    padding: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
-  removeDisc: {
+  disc: {
     padding: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.scrim,

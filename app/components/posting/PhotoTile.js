@@ -20,6 +20,7 @@ export default function PhotoTile({
   const { t } = useTranslation();
   const uri = useDraftPhotoUri(photo);
   const isCover = number === 1;
+  const isWaiting = !isUp && !error && progress === undefined;
   const percent = Math.round(progress * 100);
   return (
     <View style={styles.cell}>
@@ -60,6 +61,16 @@ export default function PhotoTile({
             </View>
           </View>
         )}
+        {isWaiting && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('post.photos.waiting', { number })}
+            style={[styles.disc, styles.waiting]}
+          >
+            <Icon name="cloud-offline" size={16} color="onFill" />
+          </View>
+        )}
         {isCover && !error && (
           <Badge
             label={t('post.photos.cover')}
@@ -67,16 +78,16 @@ export default function PhotoTile({
             style={styles.cover}
           />
         )}
-        <Touchable
-          aria-label={t('post.photos.remove', { number })}
-          onPress={onRemove}
-          style={styles.remove}
-        >
-          <View style={styles.removeDisc}>
-            <Icon name="close" size={16} color="onFill" />
-          </View>
-        </Touchable>
       </View>
+      <Touchable
+        aria-label={t('post.photos.remove', { number })}
+        onPress={onRemove}
+        style={styles.remove}
+      >
+        <View style={styles.disc}>
+          <Icon name="close" size={16} color="onFill" />
+        </View>
+      </Touchable>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { hasContent } from '../../../rules/draftValues';
@@ -8,27 +8,21 @@ import { useDraftStore } from '../../context/drafts';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { usePublishDraft } from '../../hooks/usePublishDraft';
 import { useToast } from '../../hooks/useToast';
-import {
-  Card,
-  Header,
-  IconButton,
-  OfflineBanner,
-  Screen,
-  Segmented,
-  TextField,
-} from '../shared';
+import { Card, Screen, Segmented } from '../shared';
+import CategoryField from './CategoryField';
+import ConditionField from './ConditionField';
 import DetailFields from './DetailFields';
 import FormFooter from './FormFooter';
+import FormHeader from './FormHeader';
 import FormNotices from './FormNotices';
-import GearFields from './GearFields';
 import PhotoField from './PhotoField';
 import PlaceFields from './PlaceFields';
 import useStyles from './PostForm.styles';
 import PriceFields from './PriceFields';
-import { useDiscardDraft } from './useDiscardDraft';
+import TitleField from './TitleField';
 import { useScrollToProblem } from './useScrollToProblem';
 
-/** The one form for Sell and Wanted, new and edit. */
+/** The one form for Sell and Wanted, new and edit. What a listing must have comes first. */
 export default function PostForm({ id, listingId, start, isSimilar }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -37,8 +31,14 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
   const draft = useDraftStore(({ drafts }) => drafts[id]);
   const form = useDraftForm({ id, listingId, start });
   const { values, change, save } = form;
-  const { publish, isPublishing } = usePublishDraft({ id, listingId, save });
-  const discard = useDiscardDraft();
+  const { publish, isPublishing } = usePublishDraft({
+    id,
+    listingId,
+    isSimilar,
+    save,
+  });
+  const priceInput = useRef(null);
+  const isEdit = Boolean(listingId);
   const { scrollRef, contentRef, anchor, show } = useScrollToProblem();
 
   const refusal = draft?.state === 'refused' ? draft.setback : null;
@@ -47,7 +47,7 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
 
   const showProblems = useEffectEvent(() => {
     if (refusal || Object.keys(errors).length > 0) {
-      show(errors);
+      show(Object.keys(errors));
     }
   });
   useEffect(() => showProblems(), [form.submitCount, refusal]);
@@ -68,48 +68,27 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
     }
   }
 
-  async function discardAndLeave() {
-    if (await discard(draft)) {
-      navigation.goBack();
+  function goOnToPrice() {
+    if (values.price) {
+      // It may be copied from another listing, and should be seen.
+      Keyboard.dismiss();
+      show(['price']);
+    } else {
+      priceInput.current.focus();
     }
   }
-
-  const header = (
-    <>
-      <Header
-        close
-        title={t(listingId ? 'post.form.editTitle' : 'post.form.title')}
-        onBack={() => {
-          if (draft?.state === 'editing') {
-            toast.info(t('post.toast.draftSaved'));
-          }
-          navigation.goBack();
-        }}
-        right={
-          draft &&
-          !isPublishing && (
-            <IconButton
-              variant="header"
-              icon="trash-outline"
-              label={t(listingId ? 'post.draft.dropEdit' : 'post.draft.drop')}
-              onPress={discardAndLeave}
-            />
-          )
-        }
-      />
-      <OfflineBanner text={t('post.form.offline')} />
-    </>
-  );
 
   return (
     <Screen
       scroll
       scrollRef={scrollRef}
-      header={header}
+      header={
+        <FormHeader draft={draft} isEdit={isEdit} isPublishing={isPublishing} />
+      }
       footer={
         <FormFooter
           draft={draft}
-          isEdit={Boolean(listingId)}
+          isEdit={isEdit}
           isPublishing={isPublishing}
           problemCount={Object.keys(errors).length}
           onPublish={submit}
@@ -124,7 +103,7 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
       >
         <FormNotices
           id={id}
-          isEdit={Boolean(listingId)}
+          isEdit={isEdit}
           isSimilar={isSimilar}
           isPublishing={isPublishing}
         />
@@ -138,22 +117,16 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
           }))}
         />
         <PhotoField draftId={id} {...fields} />
-        <GearFields {...fields} />
-        <DetailFields {...fields} />
-        <PriceFields {...fields} />
-        <View {...anchor('description')}>
-          <Card>
-            <TextField
-              multiline
-              label={t('post.form.description')}
-              placeholder={t(`post.form.descriptionExample.${values.type}`)}
-              value={values.description}
-              error={errors.description}
-              onChangeText={description => change({ description })}
-            />
-          </Card>
-        </View>
+        <Card style={styles.section}>
+          <TitleField {...fields} onDone={goOnToPrice} />
+          <CategoryField {...fields} />
+        </Card>
+        <Card style={styles.section}>
+          <PriceFields {...fields} inputRef={priceInput} />
+          <ConditionField {...fields} />
+        </Card>
         <PlaceFields {...fields} />
+        <DetailFields {...fields} />
       </View>
     </Screen>
   );

@@ -35,7 +35,9 @@ function NewListing({ id, me }) {
     homeSpot: me.homeSpot,
     activePlace: place,
   });
-  return <PostForm id={id} start={start} isSimilar={prefill?.isSimilar} />;
+  return (
+    <PostForm id={id} start={start} isSimilar={Boolean(prefill?.similarTo)} />
+  );
 }
 
 function EditListing({ listingId, me }) {

@@ -5,7 +5,7 @@ import { CURRENCIES, minorDigits } from '../../../rules/money/currencies';
 import { readPrice } from '../../../rules/money/readPrice';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlaceCurrency } from '../../hooks/usePlaceCurrency';
-import { Banner, Card, Select, TextField, ToggleRow } from '../shared';
+import { Banner, Select, TextField, ToggleRow } from '../shared';
 import useStyles from './PostForm.styles';
 
 // With every decimal, so that "1.250" is seen to be thousands.
@@ -20,7 +20,13 @@ function spelledOut(minor, currency, locale) {
 }
 
 /** The currency follows the place until a price is typed; after that a change is only offered. */
-export default function PriceFields({ values, errors, change, anchor }) {
+export default function PriceFields({
+  values,
+  errors,
+  change,
+  anchor,
+  inputRef,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -44,9 +50,10 @@ export default function PriceFields({ values, errors, change, anchor }) {
     });
 
   return (
-    <Card>
+    <View style={styles.stack}>
       <View {...anchor('price', 'currency')} style={styles.pair}>
         <TextField
+          ref={inputRef}
           label={t(selling ? 'gear.field.price' : 'post.form.budget')}
           inputMode="decimal"
           hint={echo || (!selling && t('post.form.budgetHint'))}
@@ -91,6 +98,6 @@ export default function PriceFields({ values, errors, change, anchor }) {
           style={styles.flush}
         />
       )}
-    </Card>
+    </View>
   );
 }

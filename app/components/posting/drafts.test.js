@@ -155,3 +155,19 @@ test('a form that was emptied again leaves no draft', async () => {
   await choose('Drafts');
   await screen.findByText('No drafts');
 });
+
+test('a waiting draft can be copied, and counts toward the daily limit', async () => {
+  await seller.publish();
+  await fillForm();
+  await screen.findByText('You can post 1 more listing today.');
+  await publishOffline();
+  await press('Post');
+  await screen.findByText(/Your waiting drafts use up today’s posts/);
+  await press('Copy');
+  await press('12 m²');
+  expect(['Title', 'Price'].map(valueOf)).toEqual([
+    'Core XR7 12 m² 2021',
+    '600',
+  ]);
+  screen.getByText('Photos (0/8)');
+});

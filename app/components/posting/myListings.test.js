@@ -95,11 +95,49 @@ test('a refused edit says why and keeps what was typed', async () => {
 
 test('"Post a similar one" keeps everything but the photos and the size', async () => {
   await openListing();
-  await press('More actions');
-  await press(/Post a similar one$/);
+  await press('Post a similar one');
   await waitFor(() => expect(valueOf('Title')).toBe('Core XR7 with bar'));
   expect(['Brand', 'Size', 'Price'].map(valueOf)).toEqual(['Core', '', '600']);
   screen.getByText('Photos (0/8)');
   screen.getByRole('radio', { name: 'Good', checked: true });
   await screen.findByText('You have room for 1 more active listing.');
+});
+
+test('a reported listing is under review, says why, and cannot be brought back', async () => {
+  for (let reports = 0; reports < 3; reports++) {
+    const reporter = await server.signUp();
+    await reporter.post(`/listings/${listing.id}/report`, { reason: 'scam' });
+  }
+  await openProfile();
+  await choose('Under review (1)');
+  screen.getByText(/hidden until a moderator has looked/);
+  await press(`Actions for ${TITLE}`);
+  await screen.findByRole('button', { name: /Edit$/ });
+  expect(
+    screen.queryByRole('button', {
+      name: /(Resume|Renew|Mark sold|similar one)$/,
+    }),
+  ).toBeNull();
+  await press(/Delete$/);
+  await screen.findByText('Delete this listing?');
+  await press('Delete');
+  await screen.findByRole('radio', { name: 'Active', checked: true });
+  expect(screen.queryByRole('radio', { name: /^Under review/ })).toBeNull();
+});
+
+test('with no enquiries, marking sold does not ask who bought it', async () => {
+  await openProfile();
+  await pickAction('Mark sold');
+  await screen.findByText('Mark as sold?');
+  await press('Confirm sale');
+  expect(screen.queryByText('Who bought it?')).toBeNull();
+  await screen.findByText('Marked as sold.');
+});
+
+test('at the limit of active listings, the form leads to My listings', async () => {
+  await seller.publish();
+  await launchApp({ user: seller });
+  await press('Post');
+  await press('My listings');
+  await screen.findByRole('radio', { name: 'Active (2)' });
 });

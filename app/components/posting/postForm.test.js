@@ -131,3 +131,36 @@ test('a file that is no picture is named as the cause', async () => {
   await press('Choose photos');
   await screen.findByText(/cannot be read as a photo/);
 });
+
+test('chips finish the title and add its size', async () => {
+  await press('Post');
+  await type('Title', 'stri');
+  await press('F-One Strike');
+  await press('4.5 m²');
+  expect(['Title', 'Brand', 'Model', 'Size'].map(valueOf)).toEqual([
+    'F-One Strike 4.5 m²',
+    'F-One',
+    'Strike',
+    '4.5 m²',
+  ]);
+  screen.getByRole('radio', { name: 'Wing', checked: true });
+  expect(screen.queryByRole('button', { name: '5 m²' })).toBeNull();
+});
+
+test('chips correct a brand, and then offer its models', async () => {
+  await press('Post');
+  await choose('Kite');
+  await type('Brand', 'cabrina');
+  await press('Cabrinha');
+  await press('Switchblade');
+  expect(['Brand', 'Model'].map(valueOf)).toEqual(['Cabrinha', 'Switchblade']);
+  expect(screen.queryByText('Suggestions')).toBeNull();
+});
+
+test('a long title shows its length, and another size than the field’s is pointed out', async () => {
+  await press('Post');
+  await type('Size', '12');
+  await type('Title', 'Core XR7 9qm '.padEnd(83, 'a'));
+  screen.getByText('83/80');
+  screen.getByText('The title says 9 m², but the size below is 12.');
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { titleWithoutSize } from '../../../rules/draftTitle';
+import { valuesOf } from '../../../rules/draftValues';
 import { ownerMayEdit, ownerMayMove } from '../../../rules/listingStates';
 import { useMoveListing } from '../../hooks/useOwnListings';
 import { useStartPost } from '../../hooks/useStartPost';
@@ -10,7 +10,7 @@ import { useConfirm } from '../shared';
 import MarkSoldSheet from './MarkSoldSheet';
 
 /**
- * `actionsFor(listing)` gives what its state allows, as `{label, icon, onPress}`
+ * `actionsFor(listing)` gives what its state allows, as `{id, label, icon, onPress}`
  * with the most likely first. Draw `sheet` somewhere.
  */
 export function useOwnerActions({ onDeleted } = {}) {
@@ -43,18 +43,10 @@ export function useOwnerActions({ onDeleted } = {}) {
     }
   }
 
-  const postSimilar = listing =>
-    startPost({
-      ...listing,
-      title: titleWithoutSize(listing),
-      photos: [],
-      size: null,
-      isSimilar: true,
-    });
-
   function actionsFor(listing) {
     const { id, status, type } = listing;
     const action = (name, icon, onPress, more) => ({
+      id: name,
       label: t(`post.owner.${name}`),
       icon: `${icon}-outline`,
       onPress,
@@ -78,7 +70,9 @@ export function useOwnerActions({ onDeleted } = {}) {
       ownerMayMove(status, 'paused') &&
         action('pause', 'pause', () => moveTo(listing, 'paused', 'paused')),
       status !== 'hidden' &&
-        action('similar', 'copy', () => postSimilar(listing)),
+        action('similar', 'copy', () =>
+          startPost({ similarTo: valuesOf(listing) }),
+        ),
       ownerMayMove(status, 'deleted') &&
         action('delete', 'trash', () => remove(listing), { danger: true }),
     ].filter(Boolean);

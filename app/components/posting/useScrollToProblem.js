@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 const ROOM_ABOVE = 48;
 
-/** `anchor(...names)` gives the props of the View around those fields; `show(errors)` scrolls to the highest one with a problem. */
+/** `anchor(...names)` gives the props of the View around those fields; `show(names)` scrolls to the highest of them. */
 export function useScrollToProblem() {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
@@ -20,8 +20,8 @@ export function useScrollToProblem() {
       view.measureLayout(contentRef.current, (x, y) => resolve(y)),
     );
 
-  async function show(errors) {
-    const views = Object.keys(errors).map(name => anchors.current[name]);
+  async function show(names) {
+    const views = names.map(name => anchors.current[name]);
     const tops = await Promise.all(views.filter(Boolean).map(topOf));
     // A refusal that names no field is at the very top.
     const y = tops.length > 0 ? Math.min(...tops) - ROOM_ABOVE : 0;

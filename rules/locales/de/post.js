@@ -6,7 +6,7 @@ export default {
     signInText: 'Verkaufe dein Material oder sag anderen, was du suchst.',
     notEditable: 'Diese Anzeige lässt sich nicht bearbeiten',
     offline:
-      'Mach einfach weiter. Die Anzeige geht raus, sobald du Empfang hast.',
+      'Veröffentliche ruhig. Die Anzeige geht raus, sobald du Empfang hast.',
     notStored:
       'Dein Gerät kann den Entwurf nicht speichern. Schaffe etwas Platz.',
     unfinished: 'Du hast einen angefangenen Entwurf',
@@ -15,7 +15,7 @@ export default {
     keptChanges:
       'Das sind deine Änderungen vom letzten Mal. Sie sind noch nicht online.',
     similar:
-      'Alles außer Fotos und Größe ist übernommen. Prüfe, ob Titel und Beschreibung noch passen.',
+      'Alles außer Fotos und Größe ist übernommen. Prüfe, ob Preis und Beschreibung noch passen.',
     type: 'Art der Anzeige',
     listingTitle: 'Titel',
     titleExample: {
@@ -23,12 +23,13 @@ export default {
       wanted: 'z. B. Frontflügel 1500 cm²',
     },
     titleHint: 'Marke, Modell, Größe und Jahr lesen wir daraus.',
-    filled: 'Unten eingetragen: {{filled}}',
+    details: 'Weitere Angaben',
+    another: 'Noch so eins?',
     suggestions: 'Vorschläge',
     example: 'z. B. {{value}}',
     understood: 'Verstanden: {{value}}',
     sizeUnread: 'Wird so angezeigt. Größenfilter finden sie nicht.',
-    otherSize: 'Im Titel steht eine andere Größe: {{size}}.',
+    otherSize: 'Im Titel steht {{otherSize}}, als Größe unten aber {{size}}.',
     anyCondition: 'Lass es offen, wenn dir jeder Zustand recht ist.',
     budget: 'Budget',
     budgetHint: 'Optional: was du höchstens zahlst.',
@@ -56,6 +57,7 @@ export default {
     background: 'Nicht warten',
   },
   problem: {
+    title: 'Gib einen Titel ein, etwa Marke, Modell und Größe.',
     category: 'Wähle eine Kategorie.',
     location: 'Wähle einen Ort.',
   },
@@ -68,6 +70,9 @@ export default {
     active_other: 'Du hast noch Platz für {{count}} aktive Anzeigen.',
     noneActive:
       'Du hast so viele aktive Anzeigen wie erlaubt. Pausiere erst eine oder markiere sie als verkauft.',
+    allQueued:
+      'Deine wartenden Entwürfe schöpfen das Tageslimit aus. Diese Anzeige kommt danach dran.',
+    myListings: 'Meine Anzeigen',
   },
   photos: {
     label: 'Fotos ({{have}}/{{max}})',
@@ -83,6 +88,7 @@ export default {
     makeCover: 'Foto {{number}} zum Titelbild machen',
     remove: 'Foto {{number}} entfernen',
     uploading: 'Foto {{number}} wird hochgeladen',
+    waiting: 'Foto {{number}} wartet auf Empfang',
     retry: 'Nochmal',
     retryNamed: 'Foto {{number}} erneut hochladen',
     blocked:
@@ -91,6 +97,7 @@ export default {
   },
   draft: {
     untitled: 'Entwurf ohne Titel',
+    copy: 'Kopieren',
     continue: 'Fortsetzen',
     edited: 'Entwurf, {{when}} bearbeitet',
     unsavedEdit: 'Nicht gespeicherte Änderungen ({{when}})',
@@ -125,6 +132,7 @@ export default {
       'Als Entwurf gespeichert. Er kann ab {{time}} veröffentlicht werden.',
     refused:
       '„{{title}}“ wurde nicht angenommen. Den Grund findest du unter Meine Anzeigen.',
+    signInAgain: 'Dein Entwurf ist gesichert. Melde dich an, um ihn zu senden.',
     draftSaved: 'Liegt unter Meine Anzeigen bei den Entwürfen.',
     nothingToSave: 'Gib erst einen Titel ein oder füge ein Foto hinzu.',
     paused: 'Pausiert. Die Anzeige erscheint nicht mehr im Feed.',
@@ -152,11 +160,13 @@ export default {
   },
   sold: {
     sell: {
+      title: 'Als verkauft markieren?',
       question: 'Wer hat es gekauft?',
       confirm: 'Verkauf bestätigen',
       done: 'Als verkauft markiert.',
     },
     wanted: {
+      title: 'Als gefunden markieren?',
       question: 'Von wem hast du es?',
       confirm: 'Gesuch beenden',
       done: 'Als gefunden markiert.',
@@ -165,7 +175,7 @@ export default {
       '„{{title}}“ verschwindet aus Feed, Suche und Karte. Das lässt sich nicht rückgängig machen.',
     mayRate: 'Ihr könnt euch dann gegenseitig bewerten.',
     nobody: 'Jemand anderes',
-    nobodyText: 'Niemand, der dir hier geschrieben hat.',
+    nobodyText: 'Eine Person, die dir hier nicht geschrieben hat.',
   },
   mine: {
     tab: {

@@ -5,7 +5,7 @@ export default {
     signIn: 'Sign in to post',
     signInText: 'Sell your gear, or tell riders what you are looking for.',
     notEditable: 'This listing cannot be edited',
-    offline: 'Carry on. Your listing goes out once you have a signal.',
+    offline: 'Carry on and publish. It goes out once you have a signal.',
     notStored: 'This device cannot store your draft. Free some space.',
     unfinished: 'You have an unfinished draft',
     onHold:
@@ -13,7 +13,7 @@ export default {
     keptChanges:
       'These are your changes from last time. They are not online yet.',
     similar:
-      'Everything is copied but the photos and the size. Check that the title and description still fit.',
+      'Copied, but for the photos and the size. Check that the price and description still fit.',
     type: 'Kind of listing',
     listingTitle: 'Title',
     titleExample: {
@@ -21,12 +21,13 @@ export default {
       wanted: 'e.g. Front wing 1500 cm²',
     },
     titleHint: 'Brand, model, size and year are read from it.',
-    filled: 'Filled in below: {{filled}}',
+    details: 'More details',
+    another: 'Another one like this?',
     suggestions: 'Suggestions',
     example: 'e.g. {{value}}',
     understood: 'Understood: {{value}}',
     sizeUnread: 'Shown as typed. Size filters will miss it.',
-    otherSize: 'The title gives another size: {{size}}.',
+    otherSize: 'The title says {{otherSize}}, but the size below is {{size}}.',
     anyCondition: 'Leave it open if any condition will do.',
     budget: 'Budget',
     budgetHint: 'Optional: the most you would pay.',
@@ -52,6 +53,7 @@ export default {
     background: 'Don’t wait',
   },
   problem: {
+    title: 'Add a title, such as brand, model and size.',
     category: 'Choose a category.',
     location: 'Choose a place.',
   },
@@ -64,6 +66,9 @@ export default {
     active_other: 'You have room for {{count}} more active listings.',
     noneActive:
       'You have as many active listings as are allowed. Pause one or mark it sold before you publish.',
+    allQueued:
+      'Your waiting drafts use up today’s posts. This one will wait its turn.',
+    myListings: 'My listings',
   },
   photos: {
     label: 'Photos ({{have}}/{{max}})',
@@ -79,6 +84,7 @@ export default {
     makeCover: 'Make photo {{number}} the cover',
     remove: 'Remove photo {{number}}',
     uploading: 'Uploading photo {{number}}',
+    waiting: 'Photo {{number}} waits for a signal',
     retry: 'Retry',
     retryNamed: 'Retry photo {{number}}',
     blocked: 'A photo is not uploaded yet. Retry it or remove it.',
@@ -86,6 +92,7 @@ export default {
   },
   draft: {
     untitled: 'Untitled draft',
+    copy: 'Copy',
     continue: 'Continue',
     edited: 'Draft, edited {{when}}',
     unsavedEdit: 'Unsaved changes, made {{when}}',
@@ -115,6 +122,7 @@ export default {
     editQueued: 'Changes kept. They will be saved when you are online.',
     overLimit: 'Saved as a draft. It can post after {{time}}.',
     refused: '“{{title}}” was not accepted. See why in My listings.',
+    signInAgain: 'Your draft is safe. Sign in to send it.',
     draftSaved: 'Kept in My listings, under Drafts.',
     nothingToSave: 'Add a title or a photo first.',
     paused: 'Paused. It no longer shows in the feed.',
@@ -141,11 +149,13 @@ export default {
   },
   sold: {
     sell: {
+      title: 'Mark as sold?',
       question: 'Who bought it?',
       confirm: 'Confirm sale',
       done: 'Marked as sold.',
     },
     wanted: {
+      title: 'Mark as found?',
       question: 'Who did you get it from?',
       confirm: 'Close listing',
       done: 'Marked as found.',
@@ -154,7 +164,7 @@ export default {
       '“{{title}}” leaves the feed, search and map. This cannot be undone.',
     mayRate: 'You can then rate each other.',
     nobody: 'Someone else',
-    nobodyText: 'Nobody who wrote to you here.',
+    nobodyText: 'A person who did not write to you here.',
   },
   mine: {
     tab: {
