@@ -9,6 +9,8 @@ import {
   queryNumber,
   text,
 } from '../../rules/schemas/fields.js';
+import { languageOf } from '../translate.js';
+import { inLanguage } from './countryNames.js';
 
 const open = (summary, querystring) => ({
   config: { access: 'open' },
@@ -24,9 +26,15 @@ export default async function placeRoutes(app, { ctx: { gazetteer } }) {
         .object({ q: text(TEXT_LENGTH.query), ...optionalCentre })
         .superRefine(checkCentre),
     ),
-    async ({ query: { q, ...favoured } }) => ({
-      items: gazetteer.search(q, favoured),
-    }),
+    async request => {
+      const { q, ...favoured } = request.query;
+      const language = languageOf(request);
+      return {
+        items: gazetteer
+          .search(q, favoured)
+          .map(place => inLanguage(place, language)),
+      };
+    },
   );
 
   app.get(
@@ -35,7 +43,8 @@ export default async function placeRoutes(app, { ctx: { gazetteer } }) {
       'The place nearest to a position',
       z.object({ lat: queryNumber(latitude), lng: queryNumber(longitude) }),
     ),
-    async ({ query }) => gazetteer.nearest(query),
+    async request =>
+      inLanguage(gazetteer.nearest(request.query), languageOf(request)),
   );
 
   app.get(

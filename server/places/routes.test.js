@@ -40,3 +40,16 @@ test('visitors can search, name and label places', async t => {
     (await visitor.call('GET', '/places?q=hel&lat=54')).body.fields.lng,
   );
 });
+
+test('countries are named in the language asked for', async t => {
+  const { url, close } = await startServer();
+  t.after(close);
+  const inGerman = async path => {
+    const headers = { 'accept-language': 'de-AT' };
+    return (await fetch(url + path, { headers })).json();
+  };
+  const { items } = await inGerman('/places?q=cumbuco');
+  assert.equal(items[0].country, 'Brasilien');
+  const nearest = await inGerman('/places/nearest?lat=36&lng=-5.6');
+  assert.equal(nearest.country, 'Spanien');
+});

@@ -6,6 +6,7 @@ import {
   wholeKm,
 } from '../../rules/geo.js';
 import { joined, piece, runStatement, trusted } from '../db/statement.js';
+import { inLanguage } from '../places/countryNames.js';
 import { byTiles, circle, EVERYWHERE, isWithin } from './area.js';
 import { byDistance } from './findListings.js';
 import { vectorOf } from './grid.js';
@@ -17,6 +18,9 @@ const BUSIEST_TILES = 300;
 const NAME_SAMPLE = 50;
 // Leaves room for the kilometre between a public point and the exact one.
 const FURTHEST_NAMESAKE_KM = DEFAULT_RADIUS_KM - 2;
+const HEART_KM = DEFAULT_RADIUS_KM / 2;
+// From this far, the circle around a listing's heart is clear of an earlier place's.
+const APART_KM = 2 * DEFAULT_RADIUS_KM + HEART_KM;
 
 async function countByRadius(ctx, selection, area) {
   const counts = RADII_KM.map(
@@ -49,12 +53,24 @@ async function placeAt(ctx, selection, point) {
   return { name, region, country, countryCode, lat, lng, count };
 }
 
-/** Each next place is that of the nearest listing which the places so far would not show. */
+/** The public point of a listing around `point` whose place is the one named most often there. */
+async function heartOf(ctx, selection, point) {
+  const [heart] = await runStatement(
+    ctx,
+    piece`select min(id) as id from listings where id in (
+        select s.id ${fromWhere(selection, circle(point, HEART_KM))}
+        order by s.published_at desc, s.id desc limit ${trusted(NAME_SAMPLE)}
+      ) group by place_name order by count(*) desc, 1 limit 1`,
+  );
+  return heart ? publicPointOf(ctx, heart.id) : point;
+}
+
+/** Each next place is that of the nearest listing well away from the places so far. */
 async function nearestPlaces(ctx, selection, centre) {
   const places = [];
   while (places.length < NEAREST_PLACES) {
     const conditions = places.map(
-      place => piece`not ${isWithin(vectorOf(place), DEFAULT_RADIUS_KM)}`,
+      place => piece`not ${isWithin(vectorOf(place), APART_KM)}`,
     );
     const elsewhere = { ...EVERYWHERE, conditions };
     const [next] = await byDistance(
@@ -67,26 +83,15 @@ async function nearestPlaces(ctx, selection, centre) {
     if (!next) {
       break;
     }
+    const point = await publicPointOf(ctx, next.id);
     const place = await placeAt(
       ctx,
       selection,
-      await publicPointOf(ctx, next.id),
+      await heartOf(ctx, selection, point),
     );
     places.push({ ...place, distanceKm: wholeKm(haversineKm(centre, place)) });
   }
   return places.sort((a, b) => a.distanceKm - b.distanceKm);
-}
-
-/** The public point of a listing around `point` whose place is the one named most often there. */
-async function heartOf(ctx, selection, point) {
-  const [heart] = await runStatement(
-    ctx,
-    piece`select min(id) as id from listings where id in (
-        select s.id ${fromWhere(selection, circle(point, DEFAULT_RADIUS_KM / 2))}
-        order by s.published_at desc, s.id desc limit ${trusted(NAME_SAMPLE)}
-      ) group by place_name order by count(*) desc, 1 limit 1`,
-  );
-  return heart ? publicPointOf(ctx, heart.id) : point;
 }
 
 async function busiestPlaces(ctx, selection) {
@@ -115,10 +120,14 @@ async function busiestPlaces(ctx, selection) {
 }
 
 /** The ways out of a dead end: wider radii and, if all are empty, other places. */
-export async function findNearby(ctx, query, viewerId) {
+export async function findNearby(ctx, query, viewerId, language) {
+  const translated = places => places.map(place => inLanguage(place, language));
   if (query.lat === undefined) {
     const selection = await select(ctx, query, viewerId, EVERYWHERE);
-    return { byRadius: {}, places: await busiestPlaces(ctx, selection) };
+    return {
+      byRadius: {},
+      places: translated(await busiestPlaces(ctx, selection)),
+    };
   }
   const area = circle(query, MAX_RADIUS_KM);
   const selection = await select(ctx, query, viewerId, area);
@@ -126,6 +135,8 @@ export async function findNearby(ctx, query, viewerId) {
   const isDeadEnd = byRadius[MAX_RADIUS_KM] === 0;
   return {
     byRadius,
-    places: isDeadEnd ? await nearestPlaces(ctx, selection, query) : [],
+    places: isDeadEnd
+      ? translated(await nearestPlaces(ctx, selection, query))
+      : [],
   };
 }
