@@ -85,6 +85,16 @@ describe('browsing by category', () => {
     await chip(page, 'Evo').waitFor({ state: 'detached' });
   });
 
+  test('a page opens with two rows of chips, and a choice brings a third', async () => {
+    const page = await open('browse/board');
+    const row = name => page.getByRole('group', { name, exact: true });
+    await row('Type').waitFor();
+    await chip(page, '135–139 (1)').waitFor();
+    assert.equal(await row('Year').count(), 0);
+    await chip(page, '135–139 (1)').click();
+    await row('Year').waitFor();
+  });
+
   test('a dead end offers a wider radius, one filter fewer and a Wanted listing', async () => {
     const page = await open('browse/kite');
     await chip(page, '13+ (0)').click();

@@ -125,6 +125,37 @@ test('where 250 km is empty, the nearest place with gear is one tap away', async
   await card(page, 'Kite in Ceará').waitFor();
 });
 
+test('a country’s name finds its places with gear, in German too', async () => {
+  const location = { name: 'Paje', lat: -6.27, lng: 39.53 };
+  await publish({ title: 'Kite on Zanzibar', location });
+  const page = await app.open({ path: 'place', locale: 'de-DE' });
+  await page.getByRole('textbox').fill('Tansania');
+  await button(page, /^Auf der Karte/).waitFor({ state: 'detached' });
+  await button(page, /Tansania, 1 Anzeige$/).click();
+  await card(page, 'Kite on Zanzibar').waitFor();
+});
+
+test('cards stand in two columns on a phone, and four or five on a tablet', async () => {
+  const place = { name: 'Cabarete', lat: 19.75, lng: -70.41 };
+  const seller = await app.server.signUp();
+  for (let made = 0; made < 6; made += 1) {
+    await seller.publish({ location: place });
+  }
+  for (const [width, columns] of [
+    [320, 2],
+    [820, 4],
+    [1180, 5],
+  ]) {
+    const page = await app.open({ place, viewport: { width, height: 900 } });
+    await card(page).nth(5).waitFor();
+    const boxes = await card(page).evaluateAll(all =>
+      all.map(one => one.getBoundingClientRect().toJSON()),
+    );
+    assert.equal(new Set(boxes.map(box => box.left)).size, columns);
+    assert.ok(boxes.every(box => box.right <= width));
+  }
+});
+
 test('the Feed loads one page, then more, and a relaunch shows it before any reply', async () => {
   const seller = await app.server.signUp();
   for (let number = 1; number <= 25; number += 1) {

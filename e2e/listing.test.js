@@ -33,7 +33,7 @@ test('a listing shows its facts, photos and poster, and its map only in view', a
     negotiable: true,
     brand: 'Duotone',
     model: 'Evo SLS',
-    size: '9 m²',
+    size: '9',
     year: 2023,
     facts: { barIncluded: 'yes' },
     photos: [

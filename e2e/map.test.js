@@ -45,11 +45,32 @@ async function splitCluster(page, count, fewestMarkers = 2) {
   return labels.reduce((sum, label) => sum + (parseInt(label, 10) || 1), 0);
 }
 
+async function expectNoOverlap(page) {
+  const boxes = await markers(page).evaluateAll(all =>
+    all.map(marker =>
+      marker.firstElementChild.getBoundingClientRect().toJSON(),
+    ),
+  );
+  assert.ok(boxes.every(box => box.width >= 44));
+  const covers = (a, b) =>
+    a !== b &&
+    a.left < b.right &&
+    b.left < a.right &&
+    a.top < b.bottom - 3 &&
+    b.top < a.bottom - 3;
+  assert.deepEqual(
+    boxes.filter(a => boxes.some(b => covers(a, b))),
+    [],
+  );
+}
+
 test('check 5: 30 listings in one town are one cluster, which a tap splits', async () => {
   await publishMany(30, TARIFA);
   const page = await app.open({ place: TARIFA });
   await tab(page, 'Map').click();
   assert.equal(await splitCluster(page, 30), 30);
+  await button(page, '30 listings in this area').waitFor();
+  await expectNoOverlap(page);
   await expectAccessible(page);
 });
 
@@ -74,7 +95,9 @@ test('check 8: a listing marked sold leaves Search and Map, and is Sold on the p
   assert.equal(await markers(page).count(), 0);
   await tab(page, 'Feed').click();
   await page.getByRole('heading', { name: '0 listings' }).waitFor();
-  await page.getByRole('heading', { name: 'No gear here yet' }).waitFor();
+  await page
+    .getByRole('heading', { name: 'Nothing fits your search' })
+    .waitFor();
   await tab(page, 'Profile').click();
   await page.getByRole('radio', { name: 'Sold (1)' }).click();
   await page
@@ -103,6 +126,7 @@ test('gear on both sides of 180° shows, also as a list', async () => {
   await button(page, 'Kite, Wanted').waitFor();
   await button(page, '2 listings in this area').click();
   await page.getByTestId('map-listing').nth(1).waitFor();
+  await expectAccessible(page);
 });
 
 test('the map’s code loads with the map, and Search this area finds what came into view', async () => {

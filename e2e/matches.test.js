@@ -85,3 +85,23 @@ test('a Wanted listing leads to a match, a chat, a sale and a rating', async () 
     [5],
   );
 });
+
+test('Matches asks a visitor to sign in, and offers a retry and then a Wanted listing', async () => {
+  const visitor = await app.open({ path: 'matches' });
+  await button(visitor, 'Sign in').waitFor();
+  await expectAccessible(visitor);
+
+  const page = await app.open({
+    user: await app.server.signUp(),
+    path: 'matches',
+  });
+  await shown(page, 'No matches yet');
+  await expectAccessible(page);
+  await page.route('**/me/matches', route => route.fulfill({ status: 503 }));
+  await page.reload();
+  await shown(page, 'That did not load');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await button(page, 'Post a Wanted listing').click();
+  await page.getByRole('textbox', { name: 'Title' }).waitFor();
+});

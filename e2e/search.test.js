@@ -54,6 +54,27 @@ describe('search', () => {
     }
   });
 
+  test('a place among the words leads there, to close sizes and to Message', async () => {
+    const seller = await app.server.signUp();
+    const location = { name: 'Cumbuco', lat: -3.63, lng: -38.73 };
+    await seller.publish({ title: 'Core XR 10m', size: '10', location });
+    const page = await open({ place: undefined });
+    await field(page).fill('cumbuco');
+    await button(
+      page,
+      'Gear near Cumbuco, Brazil · 50 km · 1 listing',
+    ).waitFor();
+
+    await searchFor(page, '9 qm Kite in Brazil');
+    await button(page, '“9 qm Kite” near Cumbuco').click();
+    await page.getByText('No match within 250 km of Cumbuco.').waitFor();
+    await expectAccessible(page);
+    await button(page, 'Close sizes · 1 kite').click();
+    await button(page, 'Remove 9–10 m²').waitFor();
+    await page.getByTestId('listing-card').filter({ visible: true }).click();
+    await button(page, 'Message').waitFor();
+  });
+
   test('without a place there is no sort by distance', async () => {
     const page = await open({ place: undefined });
     await button(page, /^Sort by/).click();

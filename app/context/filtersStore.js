@@ -5,8 +5,6 @@ import { FACTS } from '../../rules/gear/catalogue';
 const WITHIN_CATEGORY = [
   'subtype',
   'sizeBand',
-  'sizeMin',
-  'sizeMax',
   'brand',
   'model',
   ...Object.keys(FACTS),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SORTS } from '../../rules/filters';
-import { pillsOf } from '../utils/facets';
+import { pillsOf } from '../utils/filterPills';
 import { useActivePlace } from './useActivePlace';
 import { useFormat } from './useFormat';
 

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { MINUTE } from '../../rules/limits';
 import { api } from '../service/api';
 import { useMe } from './useMe';
 import { usePagedList } from './usePagedList';
 
+// Fetched anew when the socket tells of new gear, and after any change to the user's own listings.
 const KEY = ['listings', 'matches'];
-// The socket refreshes this root when new gear fits.
-const UNSEEN_KEY = ['matches', 'unseen'];
+const UNSEEN_KEY = [...KEY, 'unseen'];
 
 /** The Sell listings that fit a Wanted listing, or the reverse. */
 export const useListingMatches = listing =>
@@ -18,38 +17,33 @@ export const useListingMatches = listing =>
     staleTime: 0,
   });
 
-export function useUnseenMatchCount() {
-  const client = useQueryClient();
-  const me = useMe();
+export function useUnseenMatchCount(options) {
   const { data } = useQuery({
     queryKey: UNSEEN_KEY,
     queryFn: ({ signal }) =>
       api.get('/me/matches/unseen', undefined, { signal }),
-    enabled: Boolean(me),
-    refetchInterval: 2 * MINUTE,
+    enabled: Boolean(useMe()),
+    ...options,
   });
-  const total = data?.total ?? 0;
-  useEffect(() => {
-    if (total > 0) {
-      client.invalidateQueries({ queryKey: KEY });
-    }
-  }, [client, total]);
-  return total;
+  return data?.total ?? 0;
 }
 
-export function useHasMatches() {
+/** `{hasAny, unseen}`, fetched whenever the screen comes into view: nothing tells of gear that was sold. */
+export function useMatchSummary() {
+  const whileInView = { subscribed: useIsFocused(), staleTime: 0 };
+  const unseen = useUnseenMatchCount(whileInView);
   const { data } = useQuery({
     queryKey: [...KEY, 'any'],
     queryFn: ({ signal }) => api.get('/me/matches', undefined, { signal }),
+    ...whileInView,
   });
-  return Boolean(data?.items.length);
+  return { hasAny: unseen > 0 || Boolean(data?.items.length), unseen };
 }
 
-/** The gear for the user's Wanted listings. Showing it clears the badge; `newIds` lasts the visit. */
+/** The gear for the user's Wanted listings. Showing all that is new clears the badge; `newIds` lasts the visit. */
 export function useMyMatches() {
   const client = useQueryClient();
   const isFocused = useIsFocused();
-  const unseen = useUnseenMatchCount();
   const [newIds, setNewIds] = useState([]);
   const list = usePagedList({
     queryKey: [...KEY, 'mine'],
@@ -60,22 +54,19 @@ export function useMyMatches() {
     mutationFn: () => api.post('/me/matches/seen'),
     onSuccess: () => client.invalidateQueries({ queryKey: UNSEEN_KEY }),
   });
-  const { items } = list;
+  const { items, hasMore } = list;
 
   useEffect(() => {
     const ids = items.filter(item => item.isNew).map(item => item.id);
-    if (isFocused && ids.length > 0) {
-      setNewIds(known => [...new Set([...known, ...ids])]);
+    if (!isFocused || ids.length === 0) {
+      return;
+    }
+    setNewIds(known => [...new Set([...known, ...ids])]);
+    // New gear comes first, so there is more of it while the last card is new.
+    if (!hasMore || !items.at(-1).isNew) {
       markSeen();
     }
-  }, [isFocused, items, markSeen]);
+  }, [isFocused, items, hasMore, markSeen]);
 
-  // Gear that was sold since it was counted must not keep the badge up.
-  const isLoaded = Boolean(list.firstPage);
-  useEffect(() => {
-    if (isLoaded && unseen > 0) {
-      client.invalidateQueries({ queryKey: UNSEEN_KEY });
-    }
-  }, [client, isLoaded, unseen]);
   return { list, newIds };
 }

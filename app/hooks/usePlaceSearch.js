@@ -2,7 +2,11 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { snapToGrid } from '../../rules/geo';
 import { useLocationStore } from '../context/location';
-import { localPlaceSearch, serverPlaceSearch } from '../service/placeSearch';
+import {
+  localPlaceSearch,
+  placesNamed,
+  serverPlaceSearch,
+} from '../service/placeSearch';
 import { useDebounced } from './useDebounced';
 import { useMe } from './useMe';
 import { useOnline } from './useOnline';
@@ -24,8 +28,19 @@ function useKnownPlaces() {
   );
 }
 
-/** Places for what is being typed. Offline, only those the phone knows. */
-export function usePlaceResults(text) {
+/** The best place stays first, and the `busy` ones follow it. A place in both lists keeps its count. */
+function withBusy(found, busy) {
+  const places = [...found.slice(0, 1), ...busy, ...found.slice(1)];
+  return places
+    .filter(
+      (place, index) =>
+        places.findIndex(other => isSamePlace(other, place)) === index,
+    )
+    .map(place => busy.find(other => isSamePlace(other, place)) ?? place);
+}
+
+/** Places for what is being typed, with those of `busiest` that fit. Offline, only those the phone knows. */
+export function usePlaceResults(text, busiest = []) {
   const query = useDebounced(text.trim(), 200);
   const near = useLocationStore(state => state.place);
   const known = useKnownPlaces();
@@ -39,7 +54,7 @@ export function usePlaceResults(text) {
     staleTime: online ? Infinity : 0,
   });
   return {
-    places: data ?? [],
+    places: data ? withBusy(data, placesNamed(busiest, query)) : [],
     isSettled: query === text.trim() && Boolean(data) && !isPlaceholderData,
     error,
     retry: refetch,

@@ -18,18 +18,21 @@ export const serverPlaceSearch = {
   nearest: ({ lat, lng }) => api.get('/places/nearest', { lat, lng }),
 };
 
+/** Those of `places` in whose name, region or country each typed word starts a word. */
+export function placesNamed(places, query) {
+  const typed = foldedWords(query);
+  return places.filter(({ name, region, country }) => {
+    const words = foldedWords([name, region, country].join(' '));
+    return (
+      typed.length > 0 &&
+      typed.every(start => words.some(word => word.startsWith(start)))
+    );
+  });
+}
+
 /** The PlaceSearch over a given list, which needs no network. */
 export const localPlaceSearch = places => ({
-  async search(query) {
-    const typed = foldedWords(query);
-    return places.filter(({ name, region, country }) => {
-      const words = foldedWords([name, region, country].join(' '));
-      return (
-        typed.length > 0 &&
-        typed.every(start => words.some(word => word.startsWith(start)))
-      );
-    });
-  },
+  search: async query => placesNamed(places, query),
   async nearest(point) {
     const away = place => haversineKm(place, point);
     const close = places.filter(place => away(place) <= SAME_PLACE_KM);

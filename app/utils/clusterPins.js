@@ -6,6 +6,8 @@ const CLUSTER_RADIUS = 56;
 // A tapped cluster spreads over this many points, which the smallest phone has free.
 const SPREAD = 280;
 
+const MARKER_HEIGHT = 44;
+
 const boundsOfPin = ({ bounds, lat, lng }) =>
   bounds ?? { west: lng, south: lat, east: lng, north: lat };
 
@@ -28,6 +30,43 @@ function cameraFor({ west, south, east, north }) {
     lng: (west + east) / 2,
     zoom: Math.log2((360 * SPREAD) / TILE / degrees),
   };
+}
+
+/** How many points lie between two positions on the screen, sideways and upwards. */
+function gapBetween(a, b, zoom) {
+  const perDegree = (TILE * 2 ** zoom) / 360;
+  const height = ({ lat }) =>
+    (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;
+  return {
+    x: Math.abs(a.lng - b.lng) * perDegree,
+    y: Math.abs(height(a) - height(b)) * perDegree,
+  };
+}
+
+/** Joins groups whose markers would cover each other: a price is wider than a cluster's radius. */
+export function withoutOverlaps(groups, zoom, widthOf) {
+  const placed = [];
+  for (const group of [...groups].sort((a, b) => b.count - a.count)) {
+    const width = widthOf(group);
+    const host = placed.find(other => {
+      const { x, y } = gapBetween(group, other.group, zoom);
+      return y < MARKER_HEIGHT && x < (width + other.width) / 2;
+    });
+    if (host) {
+      const { lat, lng, count, pins } = host.group;
+      host.group = {
+        key: `${lat},${lng}`,
+        lat,
+        lng,
+        count: count + group.count,
+        pins: [...pins, ...group.pins],
+        splitZoom: 0,
+      };
+    } else {
+      placed.push({ group, width });
+    }
+  }
+  return placed.map(({ group }) => group);
 }
 
 /**
@@ -71,10 +110,11 @@ export function clusterPins(pins) {
 
 /**
  * What a tap on a group does at `zoom`: `{bounds}` of its gear, with the `camera` that splits it
- * if any can, and `needsPins` when only the server knows where its gear is.
+ * if any can.
  */
 export function openGroup({ pins, splitZoom }, zoom) {
   const bounds = boundsOf(pins);
+  // Only the server knows where the gear of its own groups is.
   const needsPins = pins.some(pin => pin.count > 1);
   if (zoom >= MAX_ZOOM || (!needsPins && splitZoom > MAX_ZOOM)) {
     return { bounds };
@@ -83,7 +123,6 @@ export function openGroup({ pins, splitZoom }, zoom) {
   const closer = Math.max(fitted.zoom, splitZoom, zoom + 1);
   return {
     bounds,
-    needsPins,
     camera: { ...fitted, zoom: Math.min(MAX_ZOOM, closer) },
   };
 }

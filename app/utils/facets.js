@@ -1,6 +1,5 @@
 import { CHOICES, NAME_FILTERS } from '../../rules/filters';
 import { CATALOGUE, FACTS } from '../../rules/gear/catalogue';
-import { changeFilters } from '../context/filtersStore';
 
 const BANDS = new Map(
   Object.values(CATALOGUE).flatMap(({ sizeBands, unit }) =>
@@ -23,8 +22,9 @@ const factLook = fact => ({
 });
 
 /**
- * How each filter with a list of values looks, in the order of its pills. `values` gives those
- * that a category has; `pill` is for labels that mean nothing away from their heading.
+ * How each filter with a list of values looks, in the order shown. One with a `heading` gets chips
+ * under Filters. `values` gives those that a category has; `pill` is for labels that mean nothing
+ * away from their heading.
  */
 const LOOKS = {
   category: { label: translated('gear.categories') },
@@ -40,13 +40,13 @@ const LOOKS = {
     label: translated('gear.subtype'),
     values: gear => gear?.subtypes ?? [],
   },
-  brand: { heading: () => 'gear.field.brand', label: asWritten },
-  model: { heading: () => 'gear.field.model', label: asWritten },
   condition: {
     heading: () => 'gear.field.condition',
     label: translated('gear.condition'),
     values: () => CHOICES.condition,
   },
+  brand: { heading: () => 'gear.field.brand', label: asWritten },
+  model: { heading: () => 'gear.field.model', label: asWritten },
   sellerKind: {
     heading: () => 'browse.facet.sellerKind',
     label: translated('gear.kind'),
@@ -60,10 +60,17 @@ const LOOKS = {
   },
 };
 
+export const LIST_FILTERS = Object.keys(LOOKS);
+export const CHIP_FILTERS = LIST_FILTERS.filter(name => LOOKS[name].heading);
+
 export const categoryOf = filters => filters.category?.[0];
 
 export const facetHeading = (name, filters, t) =>
-  t(LOOKS[name].heading(categoryOf(filters)));
+  t(
+    name === 'yearMin'
+      ? 'gear.field.year'
+      : LOOKS[name].heading(categoryOf(filters)),
+  );
 
 export const valueLabel = (name, value, t) => LOOKS[name].label(value, t);
 
@@ -73,7 +80,7 @@ export const pillLabel = (name, value, t) =>
 /** "23 kites", or "23 listings" without a category. */
 export function countText(filters, count, t) {
   const category = categoryOf(filters);
-  return t(category ? `gear.count.${category}` : 'browse.listings', { count });
+  return t(category ? `gear.count.${category}` : 'feed.listings', { count });
 }
 
 /** The values to offer. Names are those with gear, commonest first; models wait for a brand. */
@@ -114,54 +121,3 @@ export const countFromYear = (counts, year) =>
       .filter(from => Number(from) >= year)
       .map(from => counts[from]),
   );
-
-function priceLabel({ priceMin, priceMax }, { t, format }) {
-  const price = minor => format.price(minor, format.currency);
-  if (priceMax === undefined) {
-    return t('browse.facet.priceMin', { price: price(priceMin) });
-  }
-  return priceMin === undefined
-    ? t('common.upTo', { price: price(priceMax) })
-    : `${price(priceMin)} – ${price(priceMax)}`;
-}
-
-/** One `{name, key, label, removal}` for each thing that narrows a search. `removal` is a change. */
-export function pillsOf(filters, { t, format }) {
-  const { q, yearMin, priceMin, priceMax } = filters;
-  const whole = (name, label, removal = { [name]: null }) => ({
-    name,
-    key: name,
-    label,
-    removal,
-  });
-  return [
-    q && whole('q', t('browse.facet.query', { query: q })),
-    ...Object.keys(LOOKS).flatMap(name =>
-      (filters[name] ?? []).map(value => ({
-        name,
-        key: `${name}:${value}`,
-        label: pillLabel(name, value, t),
-        removal: toggleValue(filters, name, value),
-      })),
-    ),
-    yearMin && whole('yearMin', t('browse.facet.yearMin', { year: yearMin })),
-    (priceMin ?? priceMax) !== undefined &&
-      whole('price', priceLabel(filters, { t, format }), {
-        priceMin: null,
-        priceMax: null,
-      }),
-  ].filter(Boolean);
-}
-
-/** The search with each filter in turn left out whole, as `{name, label, filters}`. */
-export function searchesWithOneFewer(filters, words) {
-  const pills = pillsOf(filters, words);
-  return [...new Set(pills.map(pill => pill.name))].map(name => {
-    const own = pills.filter(pill => pill.name === name);
-    return {
-      name,
-      label: name === 'q' ? filters.q : own.map(pill => pill.label).join(', '),
-      filters: changeFilters(filters, { ...own[0].removal, [name]: null }),
-    };
-  });
-}

@@ -9,11 +9,7 @@ import FilterPills from '../search/FilterPills';
 import Results from '../search/Results';
 import { Header, OfflineBanner, PlacePill, Screen } from '../shared';
 import BrowseScreen from './BrowseScreen';
-import FacetChips from './FacetChips';
-import YearChips from './YearChips';
-
-// The facets with a row of their own. Any other filter shows as a pill.
-const ROWS = ['sizeBand', 'brand', 'model', 'yearMin', 'subtype'];
+import FacetRows, { facetsOf } from './FacetRows';
 
 /** The page opens on its route's category, and then follows a choice of another under Filters. */
 function useCategoryFilters(category, navigation) {
@@ -36,8 +32,8 @@ function useCategoryFilters(category, navigation) {
 function CategoryPage({ category, navigation }) {
   const { t } = useTranslation();
   const { filters, change } = useCategoryFilters(category, navigation);
-  const facets = useFacets(filters, ROWS);
-  const row = { filters, facets: facets.data, onChange: change };
+  const names = facetsOf(category);
+  const facets = useFacets(filters, names);
 
   return (
     <Screen
@@ -51,16 +47,15 @@ function CategoryPage({ category, navigation }) {
     >
       <OfflineBanner />
       <Results key={category} filters={filters} facets={facets} keepsCategory>
-        {ROWS.map(name =>
-          name === 'yearMin' ? (
-            <YearChips key={name} {...row} />
-          ) : (
-            <FacetChips key={name} name={name} {...row} />
-          ),
-        )}
+        <FacetRows
+          names={names}
+          filters={filters}
+          facets={facets.data}
+          onChange={change}
+        />
         <FilterPills
           filters={filters}
-          except={['category', ...ROWS]}
+          except={['category', ...names]}
           onChange={change}
         />
       </Results>

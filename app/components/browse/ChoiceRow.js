@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Chip, ChipRow } from '../shared';
 
 /**
- * One line of `chips`, given as Chip's props. A chosen one may lie beyond the screen's edge, so the
+ * One line of `chips`, given as Chip's props and an `id`. A chosen one may lie beyond the screen's edge, so the
  * heading names them all, and the line scrolls to the first until the user takes over.
  */
 export default function ChoiceRow({ label, chips }) {
@@ -13,8 +13,8 @@ export default function ChoiceRow({ label, chips }) {
   const chosen = chips.filter(chip => chip.selected);
   const names = chosen.map(chip => chip.label).join(', ');
 
-  function reveal(chip, { x, width: chipWidth }) {
-    if (chip === chosen[0] && !wasTapped.current && x + chipWidth > width) {
+  function reveal(id, { x, width: chipWidth }) {
+    if (id === chosen[0]?.id && !wasTapped.current && x + chipWidth > width) {
       line.current?.scrollTo({
         x: x - (width - chipWidth) / 2,
         animated: false,
@@ -24,11 +24,11 @@ export default function ChoiceRow({ label, chips }) {
 
   return (
     <ChipRow label={names ? `${label}: ${names}` : label} scrollRef={line}>
-      {chips.map(chip => (
+      {chips.map(({ id, ...chip }) => (
         <Chip
-          key={chip.label}
+          key={id}
           {...chip}
-          onLayout={event => reveal(chip, event.nativeEvent.layout)}
+          onLayout={event => reveal(id, event.nativeEvent.layout)}
           onPress={() => {
             wasTapped.current = true;
             chip.onPress();

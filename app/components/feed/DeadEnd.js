@@ -23,6 +23,8 @@ const widerRadii = (byRadius, radius) =>
       km > radius && byRadius[km] > (byRadius[RADII_KM[index - 1]] ?? 0),
   );
 
+const BROAD_FILTERS = ['category', 'type', 'sort'];
+
 /** Stands where a search found nothing, and offers the ways on. `children` come first. */
 export default function DeadEnd({ filters, children }) {
   const styles = useStyles();
@@ -35,12 +37,16 @@ export default function DeadEnd({ filters, children }) {
   const wider = place && data ? widerRadii(data.byRadius, radius) : [];
   const places = place && data ? data.places : [];
   const emptyKm = data?.byRadius[MAX_RADIUS_KM] === 0 ? MAX_RADIUS_KM : radius;
-  const listings = count => t('feed.listings', { count });
+  const isNarrowed = Object.keys(filters).some(
+    name => !BROAD_FILTERS.includes(name),
+  );
+  const texts = isNarrowed ? 'feed.noMatch' : 'feed.empty';
   const post = type =>
     startPost(
       listingFromSearch(type, filters, {
         place,
         currency: format.currency,
+        t,
         radius: place ? radius : DEFAULT_WANTED_RADIUS_KM,
       }),
     );
@@ -48,14 +54,14 @@ export default function DeadEnd({ filters, children }) {
   return (
     <EmptyState
       category={filters.category?.[0]}
-      title={t('feed.empty.title')}
+      title={t(`${texts}.title`)}
       text={
         place
-          ? t('feed.empty.within', {
+          ? t(`${texts}.within`, {
               radius: format.radius(emptyKm),
               place: place.name,
             })
-          : t('feed.empty.anywhere')
+          : t(`${texts}.anywhere`)
       }
     >
       {children}
@@ -66,7 +72,7 @@ export default function DeadEnd({ filters, children }) {
           variant={index === 0 ? 'primary' : 'secondary'}
           title={t('feed.empty.widen', {
             radius: format.radius(km),
-            listings: listings(data.byRadius[km]),
+            listings: t('feed.listings', { count: data.byRadius[km] }),
           })}
           onPress={() => setRadius(km)}
         />
@@ -80,7 +86,6 @@ export default function DeadEnd({ filters, children }) {
               subtitle={[whereabouts(other), format.distance(other.distanceKm)]
                 .filter(Boolean)
                 .join(' · ')}
-              value={listings(other.count)}
               // Its count holds for the default radius.
               onPress={() => choosePlace('trip', other, DEFAULT_RADIUS_KM)}
             />
@@ -94,12 +99,14 @@ export default function DeadEnd({ filters, children }) {
           title={t('feed.empty.postWanted')}
           onPress={() => post('wanted')}
         />
-        <Button
-          variant="secondary"
-          icon="add"
-          title={t('feed.empty.post')}
-          onPress={() => post('sell')}
-        />
+        {!isNarrowed && (
+          <Button
+            variant="secondary"
+            icon="add"
+            title={t('feed.empty.post')}
+            onPress={() => post('sell')}
+          />
+        )}
       </View>
     </EmptyState>
   );

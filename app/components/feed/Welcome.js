@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DEFAULT_RADIUS_KM } from '../../../rules/geo';
 import { MODE_ICONS } from '../../constants/icons';
 import { useChoosePlace } from '../../hooks/useChoosePlace';
 import { useBusiestPlaces } from '../../hooks/useListingSearch';
@@ -70,7 +71,7 @@ export default function Welcome() {
               key={placeKey(place)}
               label={place.name}
               count={place.count}
-              onPress={() => choosePlace('trip', place)}
+              onPress={() => choosePlace('trip', place, DEFAULT_RADIUS_KM)}
             />
           ))}
         </ChipRow>

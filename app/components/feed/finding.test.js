@@ -121,6 +121,19 @@ test('a dropped pin is named, and kept on the 1 km grid', async () => {
   );
 });
 
+test('pulling the Feed down brings new gear and its count', async () => {
+  const place = { name: 'Perth', lat: -31.95, lng: 115.86 };
+  await launchApp({ place });
+  await screen.findByText('0 near Perth');
+  await screen.findByText('No gear here yet');
+  await ana.publish({ title: 'Fresh in Perth', location: place });
+  await act(() =>
+    screen.getByTestId('feed').props.refreshControl.props.onRefresh(),
+  );
+  await screen.findByText('Fresh in Perth');
+  await screen.findByText('1 near Perth');
+});
+
 test('an offline restart keeps the place and the Feed, and finds known places', async () => {
   await ana.publish({ title: 'Kite on Maui', location: KANAHA });
   await launchApp({ user: ana, place: KANAHA, radius: 25 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATALOGUE } from '../../../rules/gear/catalogue';
+import { sizeText } from '../../utils/gearText';
 import { Card, Text } from '../shared';
 import useStyles from './Facts.styles';
 
@@ -10,7 +11,7 @@ function factsOf(listing, t) {
   const fields = {
     brand: listing.brand,
     model: listing.model,
-    size: listing.size,
+    size: sizeText(listing),
     year: listing.year,
     condition: condition && t(`gear.condition.${condition}`),
     category: t(`gear.category.${category}`),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { unbroken } from '../../utils/gearText';
 import { Badge, Icon, Price, Text } from '../shared';
 import useStyles from './Headline.styles';
 
@@ -23,7 +24,7 @@ export default function Headline({ listing }) {
       selectable
       style={styles.shrinking}
     >
-      {listing.title}
+      {unbroken(listing.title)}
     </Text>
   );
   return (

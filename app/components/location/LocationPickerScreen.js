@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RADII_KM } from '../../../rules/geo';
+import { DEFAULT_RADIUS_KM, RADII_KM } from '../../../rules/geo';
 import { useLocationStore } from '../../context/location';
 import { useChoosePlace } from '../../hooks/useChoosePlace';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,7 +17,10 @@ export default function LocationPickerScreen({ navigation, route }) {
   const { mode, place, radius, setRadius, clear } = useLocationStore();
   const choosePlace = useChoosePlace();
   const position = usePosition();
-  const busiest = useBusiestPlaces();
+  // The counts hold for the default radius only.
+  const busiest = useBusiestPlaces().map(({ count, ...busy }) =>
+    radius === DEFAULT_RADIUS_KM ? { ...busy, count } : busy,
+  );
   const close = () => navigation.goBack();
   const chooseAs = chosenMode => chosen => {
     choosePlace(chosenMode, chosen);
@@ -33,6 +36,7 @@ export default function LocationPickerScreen({ navigation, route }) {
       current={mode === 'trip' ? place : null}
       mapStart={place}
       radius={radius}
+      busiest={busiest}
       onChoose={chooseAs('trip')}
       onClose={close}
       settings={
@@ -96,7 +100,6 @@ export default function LocationPickerScreen({ navigation, route }) {
             <PlaceRow
               key={placeKey(busy)}
               place={busy}
-              value={t('feed.listings', { count: busy.count })}
               onPress={() => chooseAs('trip')(busy)}
             />
           ))}

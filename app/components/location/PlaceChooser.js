@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { MODE_ICONS } from '../../constants/icons';
 import { useActivePlace } from '../../hooks/useActivePlace';
 import { useMe } from '../../hooks/useMe';
 import { isSamePlace } from '../../hooks/usePlaceSearch';
 import { usePosition } from '../../hooks/usePosition';
-import { Banner, RowGroup } from '../shared';
+import { Banner, Overlay, RowGroup } from '../shared';
 import PlaceFinder from './PlaceFinder';
 import PlaceRow from './PlaceRow';
 import PositionRow, { PositionProblem } from './PositionRow';
@@ -63,15 +62,8 @@ function Choices({ title, initial, exact, onChoose, onClose }) {
 /** Asks for one place, for a form. The caller closes it after `onChoose`. */
 export default function PlaceChooser({ visible, ...props }) {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={props.title}
-      visible={Boolean(visible)}
-      onRequestClose={props.onClose}
-    >
+    <Overlay label={props.title} visible={visible} onClose={props.onClose}>
       <Choices {...props} />
-    </Modal>
+    </Overlay>
   );
 }

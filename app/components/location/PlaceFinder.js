@@ -17,7 +17,8 @@ import PlaceRow, { placeKey } from './PlaceRow';
 
 /**
  * Finds a place by name, among recent trips or on a map. `settings` stay under
- * the search field; `shortcuts`, `children` and `footer` give way to its results.
+ * the search field; `shortcuts`, `children` and `footer` give way to its results,
+ * among which the `busiest` places rank high.
  */
 export default function PlaceFinder({
   title,
@@ -27,6 +28,7 @@ export default function PlaceFinder({
   mapStart,
   exact,
   radius,
+  busiest,
   autoFocus,
   settings,
   shortcuts,
@@ -39,7 +41,7 @@ export default function PlaceFinder({
   const [text, setText] = useState('');
   const [onMap, setOnMap] = useState(false);
   const recentTrips = useLocationStore(state => state.recentTrips);
-  const results = usePlaceResults(text);
+  const results = usePlaceResults(text, busiest);
   const searching = text.trim() !== '';
 
   function chooseBest() {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useFiltersStore } from '../../context/filtersStore';
 import { useListings } from '../../hooks/useListingSearch';
 import { afterModalCloses } from '../../utils/afterModalCloses';
-import { BottomSheet, Button, ErrorState, LoadingState } from '../shared';
+import MoreButton from '../listing/MoreButton';
+import { BottomSheet, ErrorState, LoadingState } from '../shared';
 import { groupText } from './groupText';
 import { BaseRow, GearRow } from './MapRows';
 
 function GearWithin({ bounds, leave }) {
-  const { t } = useTranslation();
   const filters = useFiltersStore(store => store.filters);
   const list = useListings({ ...filters, ...bounds });
   if (list.isLoading) {
@@ -21,16 +21,7 @@ function GearWithin({ bounds, leave }) {
       {list.items.map(listing => (
         <GearRow key={listing.id} listing={listing} leave={leave} />
       ))}
-      {list.hasMore && (
-        <Button
-          variant="secondary"
-          title={t(
-            list.failedLoadingMore ? 'common.retry' : 'browse.facet.more',
-          )}
-          loading={list.isLoadingMore}
-          onPress={list.loadMore}
-        />
-      )}
+      <MoreButton list={list} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFiltersStore } from '../../context/filtersStore';
@@ -6,14 +6,14 @@ import { useTheme } from '../../context/theme';
 import { MapView } from '../../device/MapView';
 import { useActivePlace } from '../../hooks/useActivePlace';
 import { useMapPins } from '../../hooks/useMapPins';
-import { clusterPins, openGroup } from '../../utils/clusterPins';
+import { openGroup } from '../../utils/clusterPins';
 import { Button, IconButton, useBottomRoom } from '../shared';
 import GroupSheet from './GroupSheet';
 import useStyles from './MapArea.styles';
 import MapControls from './MapControls';
 import MapStatus from './MapStatus';
 import MiniCard from './MiniCard';
-import { useMarkers } from './useMarkers';
+import { useGroups, useMarkers } from './useMarkers';
 import { useSearchedArea } from './useSearchedArea';
 
 const WORLD = { lat: 25, lng: 0, radiusKm: 9000 };
@@ -37,8 +37,7 @@ export default function MapArea({ layer, onLayerChange }) {
   const home = place
     ? { lat: place.lat, lng: place.lng, radiusKm: radius }
     : WORLD;
-  const groupsIn = useMemo(() => clusterPins(pins ?? []), [pins]);
-  const groups = useMemo(() => (view ? groupsIn(view) : []), [groupsIn, view]);
+  const groups = useGroups(pins, layer, view);
   // A pin that left the view, joined a cluster or was sold takes its card with it.
   const chosenPin =
     chosen?.layer === layer &&
@@ -50,15 +49,13 @@ export default function MapArea({ layer, onLayerChange }) {
         setChosen({ layer, id: group.pins[0].id });
         return;
       }
-      const { camera, needsPins, bounds } = openGroup(group, view.zoom);
+      const { camera, bounds } = openGroup(group, view.zoom);
       setChosen(null);
       if (!camera) {
         setListed({ ...group, bounds });
         return;
       }
-      if (needsPins) {
-        searchAfterMove();
-      }
+      searchAfterMove();
       map.current.moveTo(camera);
     },
     [layer, view, searchAfterMove],

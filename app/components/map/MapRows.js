@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenListing } from '../../hooks/useListingCache';
+import { unbroken } from '../../utils/gearText';
 import { Avatar, Badge, ListingThumb, Price, Text, Touchable } from '../shared';
 import useStyles from './MapRows.styles';
 
@@ -35,7 +36,7 @@ export function GearRow({ listing, leave = atOnce }) {
           <Price listing={listing} />
         </View>
         <Text variant="label" numberOfLines={2}>
-          {listing.title}
+          {unbroken(listing.title)}
         </Text>
         <Text variant="small">{details.filter(Boolean).join(' · ')}</Text>
       </View>

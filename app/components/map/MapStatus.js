@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { useTheme } from '../../context/theme';
-import { Banner, Icon, Text, Touchable } from '../shared';
+import { View } from 'react-native';
+import { Banner, Icon, Spinner, Text, Touchable } from '../shared';
 import { groupText } from './groupText';
 import useStyles from './MapArea.styles';
 
@@ -9,7 +8,6 @@ import useStyles from './MapArea.styles';
 export default function MapStatus({ layer, query, hasMoved, onList }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { data, error, isPlaceholderData, refetch } = query;
 
   if (error && !data) {
@@ -25,10 +23,7 @@ export default function MapStatus({ layer, query, hasMoved, onList }) {
   if (!data || isPlaceholderData) {
     return (
       <View style={styles.status}>
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.accent}
-        />
+        <Spinner />
       </View>
     );
   }

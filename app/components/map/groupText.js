@@ -1,3 +1,3 @@
 /** "30 listings" or "3 schools and shops". */
 export const groupText = (layer, count, t) =>
-  t(layer === 'gear' ? 'browse.listings' : 'browse.map.bases', { count });
+  t(layer === 'gear' ? 'feed.listings' : 'browse.map.bases', { count });

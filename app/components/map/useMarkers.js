@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KIND_ICONS } from '../../constants/icons';
 import { useFormat } from '../../hooks/useFormat';
+import { clusterPins, withoutOverlaps } from '../../utils/clusterPins';
 import { GearIcon, Icon, Text } from '../shared';
 import { groupText } from './groupText';
 import useStyles from './Marker.styles';
@@ -13,6 +14,13 @@ const FIXED = {
   allowFontScaling: false,
   numberOfLines: 1,
 };
+
+// The widths that Marker.styles gives, with a little air.
+const ROUND_WIDTH = 50;
+const TAG_WIDTH = { frame: 42, character: 8 };
+
+const tagText = ({ type, price, currency }, t, format) =>
+  type === 'wanted' ? t('gear.type.wanted') : format.price(price, currency);
 
 function Cluster({ text }) {
   const styles = useStyles();
@@ -74,14 +82,25 @@ function lookOf({ count, pins: [pin] }, { layer, chosenId, t, format }) {
       element: <BasePin kind={pin.kind} isChosen={isChosen} />,
     };
   }
-  const text =
-    pin.type === 'wanted'
-      ? t('gear.type.wanted')
-      : format.price(pin.price, pin.currency);
+  const text = tagText(pin, t, format);
   return {
     label: `${t(`gear.category.${pin.category}`)}, ${text}`,
     element: <GearPin pin={pin} text={text} isChosen={isChosen} />,
   };
+}
+
+/** The pins in `view`, grouped so that no marker covers another. */
+export function useGroups(pins, layer, view) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const groupsIn = useMemo(() => clusterPins(pins ?? []), [pins]);
+  return useMemo(() => {
+    const widthOf = ({ count, pins: [pin] }) =>
+      layer === 'gear' && count === 1
+        ? TAG_WIDTH.frame + tagText(pin, t, format).length * TAG_WIDTH.character
+        : ROUND_WIDTH;
+    return view ? withoutOverlaps(groupsIn(view), view.zoom, widthOf) : [];
+  }, [groupsIn, view, layer, t, format]);
 }
 
 /** MapView's markers for groups of pins. */

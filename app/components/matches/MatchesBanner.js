@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useHasMatches, useUnseenMatchCount } from '../../hooks/useMatches';
+import { useMatchSummary } from '../../hooks/useMatches';
 import { Row, RowGroup } from '../shared';
 
 export default function MatchesBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useUnseenMatchCount();
-  const hasMatches = useHasMatches();
-  if (!hasMatches && count === 0) {
+  const { hasAny, unseen: count } = useMatchSummary();
+  if (!hasAny) {
     return null;
   }
   return (

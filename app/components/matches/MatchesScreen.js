@@ -27,6 +27,7 @@ function MatchGrid() {
   );
   return (
     <ListingGrid
+      testID="matches"
       list={list}
       noteOf={noteOf}
       contentContainerStyle={styles.grid}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenListing } from '../../hooks/useListingCache';
+import { unbroken } from '../../utils/gearText';
 import MessageButton from '../chat/MessageButton';
-import { Avatar, Button, Card, Price, Text, Touchable } from '../shared';
+import MoreButton from '../listing/MoreButton';
+import { Avatar, Card, Price, Text, Touchable } from '../shared';
 import useStyles from './WantedBy.styles';
 
 function WantedRow({ wanted }) {
@@ -19,7 +21,7 @@ function WantedRow({ wanted }) {
             {name}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {wanted.title}
+            {unbroken(wanted.title)}
           </Text>
           <Price listing={wanted} variant="label" />
         </View>
@@ -50,14 +52,7 @@ export default function WantedBy({ list }) {
       {list.items.map(wanted => (
         <WantedRow key={wanted.id} wanted={wanted} />
       ))}
-      {list.hasMore && (
-        <Button
-          variant="plain"
-          title={t(list.failedLoadingMore ? 'common.retry' : 'matches.more')}
-          loading={list.isLoadingMore}
-          onPress={list.loadMore}
-        />
-      )}
+      <MoreButton list={list} />
     </Card>
   );
 }

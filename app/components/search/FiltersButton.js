@@ -4,13 +4,13 @@ import { useFiltersStore } from '../../context/filtersStore';
 import { usePills } from '../../hooks/useFilterChoices';
 import { Chip } from '../shared';
 
-/** Says how many filters apply. With `keepsCategory`, Filters offers another category but not "All gear". */
+/** Says how many filters apply, words aside. With `keepsCategory`, Filters offers another category but not "All gear". */
 export default function FiltersButton({ keepsCategory }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const filters = useFiltersStore(store => store.filters);
   const active = usePills(filters).filter(
-    ({ name }) => !keepsCategory || name !== 'category',
+    ({ name }) => name !== 'q' && !(keepsCategory && name === 'category'),
   );
   return (
     <Chip

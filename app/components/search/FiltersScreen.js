@@ -1,25 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { FACTS } from '../../../rules/gear/catalogue';
 import { priceInputText } from '../../../rules/money/readPrice';
 import { changeFilters, useFiltersStore } from '../../context/filtersStore';
 import { useLocationStore } from '../../context/location';
 import { useFormat } from '../../hooks/useFormat';
 import { useFacets } from '../../hooks/useListingSearch';
-import { categoryOf, countText } from '../../utils/facets';
+import { categoryOf, CHIP_FILTERS, countText } from '../../utils/facets';
 import { readPriceRange } from '../../utils/readPriceRange';
-import FacetChips from '../browse/FacetChips';
 import {
   Button,
   Chip,
   ChipRow,
+  FormScroll,
   Header,
   Screen,
   Text,
   Touchable,
 } from '../shared';
 import CategoryRail from './CategoryRail';
+import FacetChips from './FacetChips';
 import {
   RadiusPicker,
   SortPicker,
@@ -53,7 +52,6 @@ export default function FiltersScreen({ route, navigation }) {
 
   const change = changes => setDraft(changeFilters(draft, changes));
   const control = { filters, facets, onChange: change };
-  const chips = name => <FacetChips key={name} wrap name={name} {...control} />;
 
   function reset() {
     setDraft(keepsCategory ? { category: draft.category } : { q: draft.q });
@@ -101,11 +99,7 @@ export default function FiltersScreen({ route, navigation }) {
         offersAll={!keepsCategory}
         onChange={category => change({ category: category && [category] })}
       />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.pane}
-        contentContainerStyle={styles.controls}
-      >
+      <FormScroll style={styles.pane} contentContainerStyle={styles.controls}>
         {filters.q && (
           <ChipRow wrap label={t('common.search')}>
             <Chip label={filters.q} onRemove={() => change({ q: null })} />
@@ -117,13 +111,14 @@ export default function FiltersScreen({ route, navigation }) {
           currency={currency}
           onChange={setPrices}
         />
-        {['sizeBand', 'subtype', 'condition', 'sellerKind'].map(chips)}
+        {CHIP_FILTERS.map(name => (
+          <FacetChips key={name} name={name} {...control} />
+        ))}
         <YearPicker {...control} />
         <TypePicker {...control} />
         <RadiusPicker radius={radius} onChange={setRadius} />
         <SortPicker {...control} />
-        {[...Object.keys(FACTS), 'brand', 'model'].map(chips)}
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useLocationStore } from '../../context/location';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
-import { pillsOf } from '../../utils/facets';
+import { pillsOf } from '../../utils/filterPills';
 import { Button, Icon, Row, RowGroup, Text } from '../shared';
 import useStyles from './SearchScreen.styles';
 

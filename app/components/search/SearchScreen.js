@@ -5,7 +5,6 @@ import { TEXT_LENGTH } from '../../../rules/limits';
 import { useFiltersStore } from '../../context/filtersStore';
 import { useFacets } from '../../hooks/useListingSearch';
 import { useRememberSearch } from '../../hooks/useRecentSearches';
-import { categoryOf } from '../../utils/facets';
 import {
   Header,
   OfflineBanner,
@@ -44,7 +43,7 @@ export default function SearchScreen() {
   }
 
   const text = typed ?? filters.q ?? '';
-  const searchFor = words => search({ ...filters, q: words.trim() });
+  const withText = { ...filters, q: text.trim() };
 
   return (
     <Screen
@@ -59,7 +58,7 @@ export default function SearchScreen() {
         maxLength={TEXT_LENGTH.query.max}
         value={text}
         onChangeText={type}
-        onSubmitEditing={() => searchFor(text)}
+        onSubmitEditing={() => search(withText)}
         style={styles.field}
       />
       <FilterPills
@@ -69,11 +68,7 @@ export default function SearchScreen() {
         onReset={() => replace({ q: filters.q })}
       />
       {typed?.trim() ? (
-        <Suggestions
-          text={typed.trim()}
-          category={categoryOf(filters)}
-          onChoose={searchFor}
-        />
+        <Suggestions filters={withText} onSearch={search} />
       ) : (
         <Results filters={filters} facets={facets}>
           {!filters.q && <RecentSearches onChoose={search} />}

@@ -6,7 +6,11 @@ export default themedStyles(({ space }) => ({
     marginTop: space.md,
     marginBottom: space.xs,
   },
-  suggestions: { paddingHorizontal: space.md, paddingTop: space.sm },
+  suggestions: {
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+  },
   recent: {
     marginTop: -space.md,
     paddingHorizontal: space.md,

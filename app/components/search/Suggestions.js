@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { suggestGear } from '../../../rules/gear/suggest';
+import { categoryOf } from '../../utils/facets';
 import { GearIcon, Icon, Row, RowGroup, useBottomRoom } from '../shared';
+import PlaceOffer from './PlaceOffer';
 import useStyles from './SearchScreen.styles';
 
-/** What was typed, and the brands and models that it may be the start of. */
-export default function Suggestions({ text, category, onChoose }) {
+/** What was typed, the brands and models that it may be the start of, and a place that it names. */
+export default function Suggestions({ filters, onSearch }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const paddingBottom = useBottomRoom();
+  const { q: text } = filters;
+  const category = categoryOf(filters);
+  const onChoose = q => onSearch({ ...filters, q });
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -37,6 +42,7 @@ export default function Suggestions({ text, category, onChoose }) {
           />
         ))}
       </RowGroup>
+      <PlaceOffer filters={filters} onSearch={onSearch} />
     </ScrollView>
   );
 }

@@ -22,6 +22,12 @@ export default {
     text: 'Finde gebrauchtes Material an deinem Homespot oder am nächsten Reiseziel.',
     search: 'Ort suchen',
   },
+  noMatch: {
+    title: 'Nichts passt zu deiner Suche',
+    within: 'Kein Treffer im Umkreis von {{radius}} um {{place}}.',
+    anywhere:
+      'Weltweit kein Treffer. Mit einem Gesuch erfährst du, wenn etwas auftaucht.',
+  },
   empty: {
     title: 'Hier gibt es noch nichts',
     within: 'Nichts im Umkreis von {{radius}} um {{place}}.',

@@ -11,6 +11,7 @@ export default {
   approximate: 'Zum Schutz der Privatsphäre ist der Ort nur ungefähr.',
   lookingWithin: 'Sucht im Umkreis von {{radius}}.',
   posted: 'Eingestellt am {{date}}.',
+  more: 'Mehr anzeigen',
   gone: {
     title: 'Diese Anzeige ist nicht verfügbar',
     text: 'Vielleicht wurde sie pausiert oder gelöscht, oder sie ist abgelaufen.',

@@ -7,7 +7,6 @@ export default {
   wantedBy_other: '{{count}} Leute in der Nähe suchen das',
   wantedByMany: '{{number}}+ Leute in der Nähe suchen das',
   messageTo: 'Nachricht an {{name}}',
-  more: 'Mehr anzeigen',
   fresh_one: '{{count}} neuer Treffer',
   fresh_other: '{{count}} neue Treffer',
   about: 'Material, das zu deinen Gesuchen passt',
@@ -16,7 +15,7 @@ export default {
   empty: {
     title: 'Noch keine Treffer',
     text: 'Gib ein Gesuch auf. Neues Material in der Nähe, das dazu passt, erscheint hier.',
-    post: 'Anzeige aufgeben',
+    post: 'Gesuch aufgeben',
   },
   visitor: {
     title: 'Lass das Material dich finden',

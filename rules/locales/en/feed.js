@@ -21,6 +21,12 @@ export default {
     text: 'Find used gear at your home spot, or where your next trip goes.',
     search: 'Find a place',
   },
+  noMatch: {
+    title: 'Nothing fits your search',
+    within: 'No match within {{radius}} of {{place}}.',
+    anywhere:
+      'No match anywhere. With a Wanted listing, you hear when one turns up.',
+  },
   empty: {
     title: 'No gear here yet',
     within: 'Nothing within {{radius}} of {{place}}.',

@@ -11,6 +11,7 @@ export default {
   approximate: 'The place is approximate, to protect the poster’s privacy.',
   lookingWithin: 'Looking within {{radius}}.',
   posted: 'Posted on {{date}}.',
+  more: 'Show more',
   gone: {
     title: 'This listing is not available',
     text: 'It may have been paused or deleted, or it has expired.',

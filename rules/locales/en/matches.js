@@ -6,7 +6,6 @@ export default {
   wantedBy_other: '{{count}} riders nearby want this',
   wantedByMany: '{{number}}+ riders nearby want this',
   messageTo: 'Message {{name}}',
-  more: 'Show more',
   fresh_one: '{{count}} new match',
   fresh_other: '{{count}} new matches',
   about: 'Gear that turned up for your Wanted listings',
@@ -15,7 +14,7 @@ export default {
   empty: {
     title: 'No matches yet',
     text: 'Post a Wanted listing. New gear nearby that fits it shows here.',
-    post: 'Post a listing',
+    post: 'Post a Wanted listing',
   },
   visitor: {
     title: 'Let the gear find you',
