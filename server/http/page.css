@@ -2,7 +2,6 @@
   color-scheme: light dark;
   --header: #0069d9;
   --primary: #0069d9;
-  --alert: #c81e1e;
   --on-fill: #fff;
   --accent: #0069d9;
   --danger: #b91c1c;
@@ -68,6 +67,8 @@ main {
 
 h1 {
   font-size: 1.3rem;
+  line-height: 1.3;
+  hyphens: auto;
 }
 
 .card {
@@ -103,13 +104,14 @@ button,
   display: grid;
   place-items: center;
   min-height: 44px;
-  padding: 0 16px;
+  padding: 4px 16px;
   border: 1px solid transparent;
   border-radius: 12px;
   background: var(--primary);
   color: var(--on-fill);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

@@ -62,14 +62,19 @@ function presentCopy(report, t) {
   };
 }
 
-async function presentCase({ db }, row, t) {
+// A user may have been suspended over any of their listings or messages.
+const reportsOfCase = (view, row) =>
+  view === 'suspended'
+    ? { author_id: row.author_id, state: 'actioned' }
+    : { target_type: row.target_type, target_id: row.target_id };
+
+async function presentCase({ db }, view, row, t) {
   const reports = await db
     .selectFrom('reports')
     .innerJoin('users', 'users.id', 'reports.reporter_id')
     .selectAll('reports')
     .select('users.display_name')
-    .where('target_type', '=', row.target_type)
-    .where('target_id', '=', row.target_id)
+    .where(is => is.and(reportsOfCase(view, row)))
     .orderBy('reports.id', 'desc')
     .limit(REPORTS_SHOWN)
     .execute();
@@ -119,7 +124,7 @@ export async function listCases(ctx, { view, cursor }, t) {
     .execute();
   const { rows, nextCursor } = cutPage(ctx, scope, all, row => row.position);
   return {
-    items: await Promise.all(rows.map(row => presentCase(ctx, row, t))),
+    items: await Promise.all(rows.map(row => presentCase(ctx, view, row, t))),
     nextCursor,
   };
 }

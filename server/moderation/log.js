@@ -22,8 +22,13 @@ export async function readLog(ctx, { cursor }) {
     .selectFrom('moderation_log as entry')
     .innerJoin('users as author', 'author.id', 'entry.author_id')
     .leftJoin('users as moderator', 'moderator.id', 'entry.moderator_id')
+    .leftJoin('listings', join =>
+      join
+        .onRef('listings.id', '=', 'entry.target_id')
+        .on('entry.target_type', '=', 'listing'),
+    )
     .selectAll('entry')
-    .select(['author.display_name', 'moderator.email']);
+    .select(['author.display_name', 'moderator.email', 'listings.title']);
   const { rows, nextCursor } = await pageNewestFirst(ctx, query, {
     by: ['entry.created_at', 'entry.id'],
     cursor,
@@ -36,6 +41,7 @@ export async function readLog(ctx, { cursor }) {
     },
     targetType: row.target_type,
     targetId: String(row.target_id),
+    listingTitle: row.title,
     authorName: row.display_name,
     note: row.note,
     createdAt: isoTime(row.created_at),

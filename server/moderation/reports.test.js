@@ -121,6 +121,27 @@ test('a listing that a moderator hid stays hidden until it is restored', async (
   ]);
 });
 
+test('hiding a sold listing does not open it for edits', async () => {
+  const { owner, id, path, status } = await posted();
+  await owner.patch(path, { status: 'sold' });
+  await decide('hide', 'listing', id);
+  assert.equal(await statusOf(owner, 'PATCH', path, { price: 100 }), 409);
+  await decide('restore', 'listing', id);
+  assert.equal(await status(), 'sold');
+  assert.equal((await owner.get(path)).price, 60000);
+});
+
+test('a suspended user’s case shows the report that led there', async () => {
+  const { owner, id, path } = await posted({ title: 'Kite, pay upfront' });
+  await report([riders[0]], path);
+  await decide('suspend', 'listing', id);
+  const { reports } = await caseOf('user', owner.id, 'suspended');
+  assert.deepEqual(
+    reports.map(({ copy }) => copy.title),
+    ['Kite, pay upfront'],
+  );
+});
+
 test('a report keeps the text and photos that the owner then replaces', async () => {
   const { owner, id, path, photos } = await posted({ title: 'Pay up front' });
   await report([riders[0]], path);

@@ -23,7 +23,14 @@ async function send(path, body) {
     throw new Error(t('common.failure.offline'));
   });
   if (!response.ok) {
-    const { code, message, fields = {} } = await response.json();
+    const {
+      code,
+      message,
+      fields = {},
+    } = await response
+      .json()
+      // A proxy in front of a stopped server answers with a page of its own.
+      .catch(() => ({ message: t('common.failure.offline') }));
     const error = new Error(Object.values(fields)[0] ?? message);
     throw Object.assign(error, { code });
   }

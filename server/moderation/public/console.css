@@ -1,5 +1,6 @@
 main {
   max-width: 860px;
+  padding-bottom: 96px;
 }
 
 h2 {
@@ -39,14 +40,55 @@ ul {
   padding-left: 20px;
 }
 
-nav form {
-  margin-left: auto;
+.top {
+  align-items: center;
+  justify-content: space-between;
+}
+
+.choices button {
+  flex-grow: 1;
+}
+
+nav .button {
+  flex-grow: 1;
+  padding: 0 10px;
+  font-size: 0.875rem;
+}
+
+[role='status'] {
+  position: fixed;
+  inset: auto 16px 16px;
+  max-width: 828px;
+  margin: 0 auto;
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: var(--text);
+  color: var(--page);
+  pointer-events: none;
+}
+
+[role='status']:empty {
+  padding: 0;
+}
+
+.tag {
+  padding: 2px 8px;
+  border-radius: 6px;
+  background: var(--page);
+  font-size: 0.85rem;
+  font-weight: 700;
+}
+
+.links a {
+  padding: 10px 12px 10px 0;
+  color: var(--accent);
 }
 
 [role='alert'] {
   color: var(--danger);
 }
 
+blockquote:empty,
 [role='alert']:empty,
 [hidden] {
   display: none;
@@ -58,12 +100,18 @@ nav form {
   gap: 8px;
 }
 
+.photos {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(45%, 170px), 1fr));
+  gap: 8px;
+}
+
 .photos img {
   display: block;
-  height: 140px;
-  max-width: 100%;
+  width: 100%;
+  aspect-ratio: 4 / 3;
   border-radius: 8px;
-  object-fit: cover;
+  object-fit: contain;
 }
 
 .entry {
@@ -71,5 +119,5 @@ nav form {
 }
 
 .danger {
-  background: var(--alert);
+  color: var(--danger);
 }

@@ -1,6 +1,10 @@
 const texts = await (await fetch('/moderation/texts')).json();
 
-export const t = key => key.split('.').reduce((at, name) => at[name], texts);
+export const t = (key, values) =>
+  key
+    .split('.')
+    .reduce((at, name) => at[name], texts)
+    .replace(/{{(\w+)}}/g, (_, name) => values[name]);
 
 export const timeOf = iso =>
   new Date(iso).toLocaleString(undefined, {

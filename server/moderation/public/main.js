@@ -7,12 +7,15 @@ function logEntry(entry) {
   const who = entry.moderator
     ? nameOf(entry.moderator.email)
     : t('report.console.automatic');
-  const target = t(`report.console.target.${entry.targetType}`);
+  const subject = [
+    entry.listingTitle ?? t(`report.console.target.${entry.targetType}`),
+    nameOf(entry.authorName),
+  ];
   return el(
     'article',
     { className: 'card entry' },
-    el('strong', {}, t(`report.console.action.${entry.action}`)),
-    el('p', {}, `${target} ${entry.targetId} · ${nameOf(entry.authorName)}`),
+    el('strong', {}, t(`report.console.done.${entry.action}`)),
+    el('p', {}, subject.join(' · ')),
     entry.note && el('p', {}, entry.note),
     el('p', { className: 'muted' }, `${who} · ${timeOf(entry.createdAt)}`),
   );
@@ -22,17 +25,30 @@ const usageEntry = ({ name, screen, count, devices }) =>
   el(
     'article',
     { className: 'card entry' },
-    el('strong', {}, `${count} × ${name} ${screen ?? ''}`),
+    el('strong', {}, t(`report.console.event.${name}`, { screen })),
     el(
       'p',
       { className: 'muted' },
-      `${t('report.console.devices')}: ${devices}`,
+      t('report.console.counts', { events: count, devices }),
     ),
   );
 
+const outcome = el('p', { role: 'status' });
+
+/** Takes one case away, and leaves the others with their notes and place on the page. */
+async function onDecided(card, text) {
+  const next = card.nextElementSibling;
+  card.remove();
+  outcome.textContent = text;
+  next?.focus({ preventScroll: true });
+  if (!document.querySelector('article')) {
+    await showView();
+  }
+}
+
 const cases = view => ({
   path: `/moderation/cases?view=${view}`,
-  draw: item => caseCard(item, showView),
+  draw: item => caseCard(item, onDecided),
 });
 
 const VIEWS = {
@@ -49,7 +65,18 @@ const chosenView = () =>
 const show = (...children) =>
   document
     .querySelector('main')
-    .replaceChildren(el('h1', {}, t('report.console.title')), ...children);
+    .replaceChildren(
+      el(
+        'div',
+        { className: 'line top' },
+        el('h1', {}, t('report.console.title')),
+        isSignedIn() &&
+          buttonForm(t('report.console.signOut'), () =>
+            signOut().then(openView),
+          ),
+      ),
+      ...children,
+    );
 
 const buttonForm = (label, action) =>
   form('stack', action, el('button', { className: 'secondary' }, label));
@@ -78,11 +105,11 @@ const navigation = chosen =>
           href: `#${name}`,
           className: name === chosen ? 'button' : 'button secondary',
           ariaCurrent: name === chosen ? 'page' : null,
+          onclick: name === chosen ? openView : null,
         },
         t(`report.console.view.${name}`),
       ),
     ),
-    buttonForm(t('report.console.signOut'), () => signOut().then(showView)),
   );
 
 async function showFailure(error) {
@@ -107,7 +134,11 @@ async function showView() {
   const name = chosenView();
   try {
     const page = await pageOf(VIEWS[name]);
-    const empty = el('p', { className: 'card' }, t('report.console.empty'));
+    const empty = el(
+      'p',
+      { className: 'card' },
+      t(`report.console.empty.${name}`),
+    );
     // The moderator may have moved on while this one loaded.
     if (name === chosenView()) {
       show(navigation(name), ...(page.length > 0 ? page : [empty]));
@@ -117,5 +148,11 @@ async function showView() {
   }
 }
 
-addEventListener('hashchange', showView);
-showView();
+function openView() {
+  outcome.textContent = '';
+  return showView();
+}
+
+document.body.append(outcome);
+addEventListener('hashchange', openView);
+openView();

@@ -1,18 +1,21 @@
 import { call, signIn } from './api.js';
 import { el, field, form, t } from './dom.js';
 
-const codeForm = (email, onSignedIn) =>
+const codeForm = (email, notice, onSignedIn) =>
   form(
     'card',
     async ({ code }) => {
       await signIn(email, code);
       await onSignedIn();
     },
-    el('p', { className: 'muted' }, email),
+    el('p', {}, t('report.console.codeSent', { email })),
+    notice && el('p', { className: 'muted' }, notice),
     field(t('auth.code.label'), {
       name: 'code',
       inputMode: 'numeric',
       autocomplete: 'one-time-code',
+      oninput: ({ target }) =>
+        /^\d{6}$/.test(target.value) && target.form.requestSubmit(),
       required: true,
     }),
     el('button', {}, t('auth.code.confirm')),
@@ -23,12 +26,24 @@ const codeForm = (email, onSignedIn) =>
     ),
   );
 
+/** Gives the reason if no new code was sent, since the last one may still be good. */
+async function requestCode(email) {
+  try {
+    await call('/auth/code/request', { email });
+    return null;
+  } catch (error) {
+    if (error.code !== 'limit') {
+      throw error;
+    }
+    return error.message;
+  }
+}
+
 export function signInForm(notice, onSignedIn) {
   const emailForm = form(
     'card',
     async ({ email }) => {
-      await call('/auth/code/request', { email });
-      const next = codeForm(email, onSignedIn);
+      const next = codeForm(email, await requestCode(email), onSignedIn);
       emailForm.replaceWith(next);
       next.elements.code.focus();
     },
@@ -37,6 +52,7 @@ export function signInForm(notice, onSignedIn) {
       name: 'email',
       type: 'email',
       autocomplete: 'email',
+      autofocus: true,
       required: true,
     }),
     el('button', {}, t('auth.email.send')),
