@@ -10,16 +10,34 @@ export const storageKey = name => `kitegear:${name}`;
 export const accountKey = (userId, name) =>
   storageKey(`account:${userId}:${name}`);
 
+/** Leaves what a newer release wrote as it is, and keeps this release's data beside it. */
+function storageFor(version) {
+  let suffix = '';
+  return {
+    async getItem(key) {
+      const text = await AsyncStorage.getItem(key);
+      suffix = JSON.parse(text)?.version > version ? `:v${version}` : '';
+      return suffix ? AsyncStorage.getItem(key + suffix) : text;
+    },
+    setItem: (key, text) => AsyncStorage.setItem(key + suffix, text),
+    removeItem: key => AsyncStorage.removeItem(key + suffix),
+  };
+}
+
 /**
  * A zustand store kept on the device. `options` are those of zustand's
  * `persist`; raise `version` and add `migrate` when the shape changes.
  */
-export function persistedStore(name, initializer, options) {
+export function persistedStore(
+  name,
+  initializer,
+  { version = 1, ...options } = {},
+) {
   const store = create(
     persist(initializer, {
       name: storageKey(name),
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      version,
+      storage: createJSONStorage(() => storageFor(version)),
       skipHydration: true,
       ...options,
     }),
