@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { appUnderTest } from './support/index.js';
+import { appUnderTest, expectAccessible } from './support/index.js';
 
 const app = appUnderTest({ DEMO: '0' });
 
 async function follow(path) {
   const page = await app.open();
   await page.goto(app.server.url + path);
+  await expectAccessible(page);
   await page.getByRole('link', { name: 'Open in the browser' }).click();
   return page;
 }

@@ -21,11 +21,11 @@ function sharePage({ config }, t, { path, title, summary, photo, details }) {
         <h1>${title}</h1>
         ${details}
       </section>
-      <a class="button" href="kitegear://${path}">
-        ${t('settings.share.openApp')}
-      </a>
-      <a class="button secondary" href="/app/${path}">
+      <a class="button" href="/app/${path}">
         ${t('settings.share.openBrowser')}
+      </a>
+      <a class="button secondary" href="kitegear://${path}">
+        ${t('settings.share.openApp')}
       </a>`,
   };
 }
