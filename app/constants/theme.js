@@ -116,3 +116,6 @@ export const THEMES = { light: theme(light, false), dark: theme(dark, true) };
 
 /** Bars and tags have little room, so their text grows only this much. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** iOS offers over three times, at which a word no longer fits a line. */
+export const MAX_FONT_SCALE = 2;

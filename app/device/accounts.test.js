@@ -27,6 +27,14 @@ test('a secret from before a reinstall is wiped', async () => {
   expect(state.keychain.size).toBe(0);
 });
 
+test('a secret that can no longer be decrypted counts as none', async () => {
+  await writeSecret('tokens');
+  jest.spyOn(state.keychain, 'get').mockImplementation(() => {
+    throw new Error('Could not decrypt data');
+  });
+  expect(await readSecret()).toBeNull();
+});
+
 test('a provider is offered only where it can work', () => {
   const config = { google: { webClientId: 'web' }, apple: { clientId: 'app' } };
   expect(availableProviders(config)).toEqual(ios ? ['apple'] : ['google']);

@@ -10,7 +10,8 @@ export async function readSecret() {
     await clearSecret();
     return null;
   }
-  const entry = await Keychain.getGenericPassword(ENTRY);
+  // Android's Keystore can lose its key. Signing in again is then the only way on.
+  const entry = await Keychain.getGenericPassword(ENTRY).catch(() => false);
   return entry ? entry.password : null;
 }
 

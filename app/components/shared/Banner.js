@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useOnline } from '../../hooks/useOnline';
 import useStyles from './Banner.styles';
 import Button from './Button';
@@ -25,13 +26,19 @@ export default function Banner({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isStacked = useLargeText();
   const isAlert = tone === 'danger';
   useAnnounce(isAlert && [title, text].filter(Boolean).join('. '));
   return (
     <View
       role={isAlert ? 'alert' : 'status'}
       aria-live={isAlert ? undefined : 'polite'}
-      style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }, style]}
+      style={[
+        styles.banner,
+        isStacked && styles.wrapping,
+        { backgroundColor: colors[`${tone}Soft`] },
+        style,
+      ]}
     >
       <Icon name={icon ?? ICONS[tone]} color={tone} />
       <View style={styles.texts}>
@@ -43,7 +50,12 @@ export default function Banner({
         )}
       </View>
       {action && (
-        <Button compact variant="secondary" style={styles.action} {...action} />
+        <Button
+          compact
+          variant="secondary"
+          style={isStacked ? styles.ownLine : styles.action}
+          {...action}
+        />
       )}
     </View>
   );

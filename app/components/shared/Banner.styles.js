@@ -10,5 +10,7 @@ export default themedStyles(({ radius, space }) => ({
   },
   texts: { flex: 1 },
   action: { maxWidth: '45%' },
+  wrapping: { flexWrap: 'wrap' },
+  ownLine: { width: '100%' },
   strip: { paddingVertical: 6, borderRadius: 0 },
 }));

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { afterModalCloses } from '../../utils/afterModalCloses';
 import Button from './Button';
 import useStyles from './ConfirmDialog.styles';
@@ -40,12 +41,13 @@ function ConfirmDialog({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay visible transparent label={title} onClose={() => onAnswer(false)}>
       <View style={styles.backdrop}>
         <ScrollView
           testID="confirm-dialog"
-          style={styles.dialog}
+          style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}
           contentContainerStyle={styles.content}
         >
           <Text role="heading" aria-level={2} variant="title">

@@ -1,4 +1,5 @@
 import { Text as NativeText } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
 
 export default function Text({
@@ -13,6 +14,7 @@ export default function Text({
   const quiet = variant === 'caption' || variant === 'small';
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         type[variant],
         { color: colors[color ?? (quiet ? 'muted' : 'text')] },

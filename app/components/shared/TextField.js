@@ -1,5 +1,6 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
 import Field from './Field';
 import useStyles from './Field.styles';
@@ -42,6 +43,7 @@ export default function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           style={[styles.input, props.multiline && styles.multiline]}

@@ -5,7 +5,7 @@ export default themedStyles(({ size, space }) => ({
   underHeader: {
     position: 'absolute',
     alignSelf: 'center',
-    width: '96%',
+    width: '100%',
     maxWidth: 480,
     height: 0,
     marginTop: size.header + space.sm,
