@@ -5,6 +5,7 @@ import {
   mapQuery,
 } from '../../rules/filters.js';
 import { cardPageText } from '../listings/cardPage.js';
+import { languageOf } from '../translate.js';
 import { countFacets } from './facets.js';
 import { findListingIds } from './findListings.js';
 import { findPins } from './mapPins.js';
@@ -45,6 +46,7 @@ export default async function searchRoutes(app, { ctx }) {
       'Count gear by radius, and name places that have some',
       filterQuery,
     ),
-    ({ query, userId }) => findNearby(ctx, query, userId),
+    request =>
+      findNearby(ctx, request.query, request.userId, languageOf(request)),
   );
 }
