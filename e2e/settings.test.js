@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { unsubscribeUrl } from '../server/accounts/notificationMail.js';
 import {
   appUnderTest,
   expectAccessible,
@@ -132,4 +133,20 @@ test('a German device shows German, and has e-mails written in it', async () => 
       JSON.parse(localStorage['kitegear:session']).state.user.language === 'de',
   );
   assert.equal((await user.get('/me')).language, 'de');
+});
+
+test('an e-mail’s unsubscribe link turns its switch off', async () => {
+  const user = await app.server.signUp();
+  const page = await app.open();
+  await page.goto(unsubscribeUrl(app.server.ctx, user.id, ['messages']));
+  await expectAccessible(page);
+  await button(page, 'Unsubscribe').click();
+  await page.getByText('You are unsubscribed').waitFor();
+  assert.equal((await user.get('/me')).notifications.messages, false);
+});
+
+test('Settings credits the public data', async () => {
+  const page = await app.open({ path: 'settings' });
+  await page.getByRole('link', { name: 'GeoNames' }).waitFor();
+  await page.getByRole('link', { name: 'Natural Earth' }).waitFor();
 });

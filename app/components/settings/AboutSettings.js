@@ -1,17 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Row, RowGroup } from '../shared';
+import { useLegalPages } from './useLegalPages';
 
 const SOURCES = [
   { name: 'places', icon: 'location', url: 'https://www.geonames.org' },
   { name: 'outlines', icon: 'earth', url: 'https://www.naturalearthdata.com' },
 ];
 
-/** Credits the public data that the app shows. */
+/** The operator's pages, and credit for the public data that the app shows. */
 export default function AboutSettings() {
   const { t } = useTranslation();
+  const pages = useLegalPages();
   return (
     <RowGroup title={t('settings.about.title')}>
+      {pages.map(({ title, open }) => (
+        <Row
+          key={title}
+          role="link"
+          icon="document-text"
+          title={title}
+          onPress={open}
+        />
+      ))}
       {SOURCES.map(({ name, icon, url }) => (
         <Row
           key={name}

@@ -53,7 +53,10 @@ export default function AccountSettings({ me }) {
 
   const busy = signOut.isPending || deletion.isPending;
   return (
-    <RowGroup title={t('settings.account')} footer={me.email}>
+    <RowGroup
+      title={t('settings.account')}
+      footer={me.email && t('settings.signedInAs', { email: me.email })}
+    >
       <Row
         icon="log-out"
         title={t('settings.signOut.action')}

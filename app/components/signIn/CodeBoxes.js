@@ -38,7 +38,6 @@ export default function CodeBoxes({ value, onChange, error }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           style={styles.input}
         />
       </View>

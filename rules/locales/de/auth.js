@@ -27,13 +27,13 @@ export default {
     signOut: 'Nicht du? Abmelden',
   },
   kind: 'Art des Kontos',
-  nameHint: 'Steht bei deinen Inseraten und Nachrichten.',
+  nameHint: 'Steht bei deinen Anzeigen und Nachrichten.',
   rider: {
     name: 'Anzeigename',
     spot: 'Homespot',
     choose: 'Wähle deinen Homespot',
     spotHint:
-      'Freiwillig. Er ist bei deinen Inseraten vorbelegt. Die genaue Position sieht niemand.',
+      'Freiwillig. Er ist bei deinen Anzeigen vorbelegt. Die genaue Position sieht niemand.',
   },
   business: {
     name: 'Name des Betriebs',

@@ -51,6 +51,7 @@ export default {
     outlinesLicence: 'Gemeinfrei',
   },
   account: 'Konto',
+  signedInAs: 'Angemeldet als {{email}}',
   signOut: {
     action: 'Abmelden',
     title: 'Auf diesem Gerät abmelden?',

@@ -49,6 +49,7 @@ export default {
     outlinesLicence: 'Public domain',
   },
   account: 'Account',
+  signedInAs: 'Signed in as {{email}}',
   signOut: {
     action: 'Sign out',
     title: 'Sign out on this device?',
