@@ -81,3 +81,20 @@ test("the browser's Back and reload follow the screens", async () => {
   await page.reload();
   await selectedTab('Messages');
 });
+
+test('checking a form keeps to the page’s security policy', async () => {
+  const page = await app.open({ path: 'sign-in' });
+  await page.addInitScript(() => {
+    globalThis.violations = [];
+    globalThis.addEventListener('securitypolicyviolation', event =>
+      globalThis.violations.push(event.violatedDirective),
+    );
+  });
+  await page.reload();
+  // Left to itself, zod tries to compile a schema at its third use.
+  for (const email of ['a', 'b', 'c', 'cleo@test.example']) {
+    await askForCode(page, email);
+  }
+  await page.getByLabel('Six-digit code').waitFor();
+  assert.deepEqual(await page.evaluate(() => globalThis.violations), []);
+});

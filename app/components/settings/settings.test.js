@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DAY } from '../../../rules/limits';
-import { launchApp, phone, startServer } from '../../testing';
-import { press } from '../../testing/posting';
+import { launchApp, phone, startServer, TARIFA } from '../../testing';
+import { fillForm, press } from '../../testing/posting';
 
 const SOCIAL = {
   GOOGLE_WEB_CLIENT_ID: 'web',
@@ -100,6 +100,18 @@ test('events leave after the prompt is accepted', async () => {
       ]),
     );
   });
+});
+
+test('publishing is counted, without anything about the listing', async () => {
+  const eventsSent = await answerPrompt(true);
+  await launchApp({ user: await server.signUp({ homeSpot: TARIFA }) });
+  await fillForm();
+  await press('Publish');
+  await waitFor(() =>
+    expect(
+      eventsSent().filter(({ name }) => name === 'listing_published'),
+    ).toEqual([{ name: 'listing_published', installId: expect.any(String) }]),
+  );
 });
 
 test('social buttons appear only once the server is set up for them', async () => {
