@@ -95,6 +95,30 @@ describe('browsing by category', () => {
     await row('Year').waitFor();
   });
 
+  test('Browse says when it could not count, and tries again', async () => {
+    const page = await open('');
+    await page.route('**/listings/facets?*', route =>
+      route.fulfill({ status: 503 }),
+    );
+    await button(page, 'Browse').click();
+    await page.getByText('The gear could not be counted.').waitFor();
+    await page.unrouteAll();
+    await button(page, 'Try again').click();
+    await button(page, /^Kites 5 listings/).waitFor();
+  });
+
+  test('on a small phone the count and its buttons share one line', async () => {
+    const page = await open('browse/kite', {
+      viewport: { width: 320, height: 640 },
+    });
+    const count = await page
+      .getByRole('heading', { name: '5 kites' })
+      .boundingBox();
+    const filters = await button(page, 'Filters').boundingBox();
+    assert.ok(filters.y < count.y);
+    await expectAccessible(page);
+  });
+
   test('a dead end offers a wider radius, one filter fewer and a Wanted listing', async () => {
     const page = await open('browse/kite');
     await chip(page, '13+ (0)').click();

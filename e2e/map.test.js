@@ -150,6 +150,17 @@ test('the map’s code loads with the map, and Search this area finds what came 
   assert.equal(await button(page, 'Search this area').count(), 0);
 });
 
+test('an empty map leads to the nearest gear, close by or far off', async () => {
+  const perth = { name: 'Perth', lat: -31.95, lng: 115.86 };
+  await publishMany(1, perth);
+  for (const km of [80, 600]) {
+    const place = { name: 'Inland', ...travel(perth, km, 90) };
+    const page = await app.open({ place, radius: 25, path: 'map' });
+    await button(page, 'Show the nearest gear').click();
+    await button(page, 'Kite, €600').waitFor();
+  }
+});
+
 test('a school and a shop at one address open as a list that leads to them', async () => {
   for (const [kind, displayName] of [
     ['school', 'Lagoon School'],

@@ -5,12 +5,14 @@ import { CATALOGUE, CATEGORIES } from '../../../rules/gear/catalogue';
 import { useFiltersStore } from '../../context/filtersStore';
 import { useTheme } from '../../context/theme';
 import { useFacets } from '../../hooks/useListingSearch';
+import { useNarrowScreen } from '../../hooks/useNarrowScreen';
+import { useOnline } from '../../hooks/useOnline';
 import { countText, pillLabel } from '../../utils/facets';
 import DeadEnd from '../feed/DeadEnd';
 import {
+  Banner,
   Chip,
   ChipRow,
-  ErrorState,
   GearIcon,
   Header,
   OfflineBanner,
@@ -24,15 +26,12 @@ import useStyles from './BrowseScreen.styles';
 
 const UNFILTERED = {};
 const TILE_WIDTH = 130;
-// On a narrower screen a long name has no room beside its icon.
-const ROOMY_WIDTH = 360;
 
 function CategoryTile({ category, count, isLoading, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { gearColors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < ROOMY_WIDTH * fontScale;
+  const isNarrow = useNarrowScreen();
   const tint = { backgroundColor: `${gearColors[category]}1F` };
   return (
     <Touchable
@@ -81,6 +80,7 @@ export default function BrowseScreen({ navigation }) {
   const { t } = useTranslation();
   const { size, space } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const online = useOnline();
   const replace = useFiltersStore(store => store.replace);
   const { data, error, isLoading, refetch } = useFacets(UNFILTERED, [
     'category',
@@ -104,6 +104,14 @@ export default function BrowseScreen({ navigation }) {
         </>
       }
     >
+      {error && !data && online && (
+        <Banner
+          tone="warning"
+          text={t('browse.notCounted')}
+          action={{ title: t('common.retry'), onPress: () => refetch() }}
+          style={styles.failure}
+        />
+      )}
       <SimpleGrid
         data={CATEGORIES}
         keyExtractor={category => category}
@@ -132,7 +140,6 @@ export default function BrowseScreen({ navigation }) {
         </View>
       )}
       {data?.total === 0 && <DeadEnd filters={UNFILTERED} />}
-      {error && !data && <ErrorState error={error} onRetry={refetch} />}
     </Screen>
   );
 }

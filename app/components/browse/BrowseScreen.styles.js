@@ -17,5 +17,6 @@ export default themedStyles(({ colors, radius, shadow, space }) => ({
     borderRadius: radius.md,
   },
   texts: { flex: 1 },
+  failure: { margin: space.md, marginBottom: 0 },
   shortcuts: { gap: space.sm, paddingTop: space.xs },
 }));

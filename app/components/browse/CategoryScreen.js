@@ -49,6 +49,7 @@ function CategoryPage({ category, navigation }) {
       <Results key={category} filters={filters} facets={facets} keepsCategory>
         <FacetRows
           names={names}
+          isLoading={facets.isLoading}
           filters={filters}
           facets={facets.data}
           onChange={change}

@@ -6,7 +6,6 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { snapToGrid, travel } from '../../../rules/geo';
 import { launchApp, phone, startServer, TARIFA } from '../../testing';
 
@@ -29,16 +28,6 @@ const searchPlace = async text =>
     text,
   );
 const stored = async name => AsyncStorage.getItem(`kitegear:${name}`);
-const returnToForeground = () =>
-  act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === 'change') {
-        listener('active');
-      }
-    }
-  });
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test('check 3: the Feed filtered to Wanted and Foil shows the listing with no price', async () => {
   await ana.publish({ type: 'wanted', category: 'foil', title: 'Front wing' });
@@ -92,7 +81,7 @@ test('check 11: with location denied, Near me is disabled and the home spot is o
   expect(phone.timesSettingsOpened()).toBe(1);
 
   phone.setLocationPermission('granted');
-  await returnToForeground();
+  await phone.setAppState('active');
   expect(await find(/^Near me, Your position/)).toBeEnabled();
   await press('Home spot, Tarifa');
   await find(/^Change place: Tarifa/);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CATALOGUE } from '../../../rules/gear/catalogue';
+import { useLargeText } from '../../hooks/useLargeText';
 import { sizeText } from '../../utils/gearText';
 import { Card, Text } from '../shared';
 import useStyles from './Facts.styles';
@@ -32,11 +33,17 @@ function factsOf(listing, t) {
 export default function Facts({ listing }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   return (
     <Card>
       <View role="list" style={styles.grid}>
         {factsOf(listing, t).map(([label, value]) => (
-          <View key={label} role="listitem" accessible style={styles.fact}>
+          <View
+            key={label}
+            role="listitem"
+            accessible
+            style={[styles.fact, isLargeText && styles.wide]}
+          >
             <Text variant="caption">{label}</Text>
             <Text weight="700">{value}</Text>
           </View>

@@ -13,6 +13,7 @@ import useStyles from './MapArea.styles';
 import MapControls from './MapControls';
 import MapStatus from './MapStatus';
 import MiniCard from './MiniCard';
+import NearestGearButton from './NearestGearButton';
 import { useGroups, useMarkers } from './useMarkers';
 import { useSearchedArea } from './useSearchedArea';
 
@@ -31,6 +32,11 @@ export default function MapArea({ layer, onLayerChange }) {
   const { view, searchAfterMove } = area;
   const query = useMapPins(layer, area.bounds, filters);
   const pins = query.data?.pins;
+  const isEmpty =
+    layer === 'gear' &&
+    pins?.length === 0 &&
+    !query.isPlaceholderData &&
+    !area.hasMoved;
   const [chosen, setChosen] = useState(null);
   const [listed, setListed] = useState(null);
 
@@ -43,6 +49,13 @@ export default function MapArea({ layer, onLayerChange }) {
     chosen?.layer === layer &&
     groups.find(group => group.key === chosen.id)?.pins[0];
 
+  const moveAndSearch = useCallback(
+    camera => {
+      searchAfterMove();
+      map.current.moveTo(camera);
+    },
+    [searchAfterMove],
+  );
   const press = useCallback(
     group => {
       if (group.count === 1) {
@@ -51,14 +64,13 @@ export default function MapArea({ layer, onLayerChange }) {
       }
       const { camera, bounds } = openGroup(group, view.zoom);
       setChosen(null);
-      if (!camera) {
+      if (camera) {
+        moveAndSearch(camera);
+      } else {
         setListed({ ...group, bounds });
-        return;
       }
-      searchAfterMove();
-      map.current.moveTo(camera);
     },
-    [layer, view, searchAfterMove],
+    [layer, view, moveAndSearch],
   );
   const markers = useMarkers(groups, {
     layer,
@@ -96,18 +108,18 @@ export default function MapArea({ layer, onLayerChange }) {
           </View>
         )}
         <View style={styles.bottom}>
-          {place && (
+          {place && !chosenPin && (
             <IconButton
               variant="floating"
               icon="locate"
               color="accent"
               label={t('browse.map.backTo', { place: place.name })}
-              onPress={() => {
-                searchAfterMove();
-                map.current.moveTo(home);
-              }}
+              onPress={() => moveAndSearch(home)}
               style={styles.locate}
             />
+          )}
+          {isEmpty && (
+            <NearestGearButton center={view.center} onMove={moveAndSearch} />
           )}
           {chosenPin ? (
             <MiniCard

@@ -31,6 +31,7 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => {
     top: { ...overlay, top: space.md },
     bottom: { ...overlay, bottom: space.xxl, gap: space.sm },
     searchArea: { borderRadius: radius.round, ...shadow.floating },
+    centred: { alignSelf: 'center' },
     locate: { ...floating, alignSelf: 'flex-end' },
     status: {
       ...floating,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { priceInputText } from '../../../rules/money/readPrice';
+import { COMPACT_FONT_SCALE } from '../../constants/theme';
 import { changeFilters, useFiltersStore } from '../../context/filtersStore';
 import { useLocationStore } from '../../context/location';
 import { useFormat } from '../../hooks/useFormat';
@@ -73,7 +74,11 @@ export default function FiltersScreen({ route, navigation }) {
           title={t('browse.filters.title')}
           right={
             <Touchable onPress={reset} style={styles.reset}>
-              <Text weight="600" color="onFill">
+              <Text
+                weight="600"
+                color="onFill"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {t('browse.filters.reset')}
               </Text>
             </Touchable>

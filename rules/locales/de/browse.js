@@ -1,6 +1,7 @@
 export default {
   title: 'Stöbern',
   bySize: '{{category}} nach Größe',
+  notCounted: 'Das Material ließ sich nicht zählen.',
   similar: 'Ähnliches Material in der Nähe',
   showOnMap: 'Auf der Karte zeigen',
   without: 'Ohne „{{filter}}“',
@@ -64,6 +65,7 @@ export default {
     truncated: 'Es gibt noch mehr: Zoome näher heran',
     noGear:
       'Hier gibt es kein Material. Zoome heraus oder verschiebe die Karte.',
+    showNearest: 'Zum nächsten Material',
     noPeople:
       'Hier gibt es keine Schulen oder Shops. Zoome heraus oder verschiebe die Karte.',
     gone: 'Diese Anzeige gibt es nicht mehr.',

@@ -1,6 +1,7 @@
 export default {
   title: 'Browse',
   bySize: '{{category}} by size',
+  notCounted: 'The gear could not be counted.',
   similar: 'Similar gear nearby',
   showOnMap: 'Show on the map',
   without: 'Without “{{filter}}”',
@@ -63,6 +64,7 @@ export default {
     inArea: '{{found}} in this area',
     truncated: 'There are more: zoom in to see them',
     noGear: 'No gear here. Zoom out or move the map.',
+    showNearest: 'Show the nearest gear',
     noPeople: 'No schools or shops here. Zoom out or move the map.',
     gone: 'This listing is no longer available.',
   },
