@@ -73,6 +73,8 @@ export function createLink(ctx, socket, { userId, sessionId }, answer) {
   };
 
   socket.once('close', () => clearTimeout(closing));
+  // The library answers each ping by itself, also to a peer that never reads.
+  socket.on('ping', () => link.countFrame() && socket.terminate());
   socket.on('pong', () => {
     isAlive = true;
   });

@@ -258,3 +258,11 @@ test('the heartbeat ends a silent socket and keeps one that answers', async t =>
   assert.equal(await silent.closed, 1006);
   await roundTrip(lively);
 });
+
+test('a flood of protocol pings ends the socket', async t => {
+  withRateLimits(t);
+  for (let count = 0; count <= 600; count += 1) {
+    bens.socket.ping();
+  }
+  assert.equal(await bens.closed, 1006);
+});
