@@ -4,12 +4,29 @@ import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import fc from 'fast-check';
 import { STATUS_OF_CODE } from '../refusal.js';
 import { createStorage } from './harness.js';
 import { writeWebApp } from './scene.js';
 import { startServerProcess } from './serverProcess.js';
 
 const MEMORY_CAP_MB = 512;
+
+const { FUZZ_SEED = 1, FUZZ_TIMES = 1 } = process.env;
+let seed = FUZZ_SEED * 1000;
+
+/** Calls `send` with seeded values of `inputs`. A failure names the value. */
+export const throwAt = (inputs, runs, send) =>
+  fc.assert(fc.asyncProperty(fc.noBias(inputs), send), {
+    seed: seed++,
+    numRuns: runs * FUZZ_TIMES,
+    endOnFailure: true,
+  });
+
+export const headersOf = ({ accessToken }, type = 'application/json') => ({
+  authorization: `Bearer ${accessToken}`,
+  'content-type': type,
+});
 
 /** A local-mode server process with its heap capped, for requests that no client would send. */
 export async function startCappedServer() {
