@@ -22,7 +22,9 @@ async function interruptedBy(t, settings, interrupt) {
   const store = createServer(async (request, response) => {
     await (interruption ??= interrupt());
     const bytes = await diskStore(settings.DATA_DIR).get(basename(request.url));
-    response.writeHead(bytes ? 200 : 404).end(bytes ?? '');
+    response
+      .writeHead(bytes ? 200 : 404)
+      .end(bytes ?? '<Error><Code>NoSuchKey</Code></Error>');
   });
   await once(store.listen(0, '127.0.0.1'), 'listening');
   t.after(() => store.close());
