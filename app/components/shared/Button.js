@@ -5,6 +5,9 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// Any larger, and a word would break in a footer with two buttons.
+const MAX_TITLE_SCALE = 1.5;
+
 const INK = {
   primary: 'onFill',
   secondary: 'accent',
@@ -43,6 +46,7 @@ export default function Button({
         weight="600"
         color={ink}
         center
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.title}
       >
         {title}
