@@ -126,3 +126,42 @@ test('a Wi-Fi portal’s page is not taken for the server’s reply', async () =
   await choice(page, 'Active (1)').waitFor();
   assert.equal((await seller.getAll('/me/listings')).length, 1);
 });
+
+async function signInAgain(page, { email }) {
+  await page.getByText('Your draft is safe. Sign in to send it.').waitFor();
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await page.getByLabel('Six-digit code').fill('000000');
+}
+
+test('a sign-in that ends while the form is open leads back to the form', async () => {
+  const { seller, page } = await openProfile();
+  await button(page, 'Post').waitFor();
+  await page.context().setOffline(true);
+  await fillForm(page, 2);
+  await page.getByRole('img', { name: 'Photo 2 waits for a signal' }).waitFor();
+  await seller.post('/auth/sign-out', {});
+  await page.context().setOffline(false);
+
+  await signInAgain(page, seller);
+  assert.equal(await field(page, 'Price').inputValue(), '600');
+  await page.getByTestId('photo-up').nth(1).waitFor();
+  await button(page, 'Publish').click();
+  await button(page, 'Mark sold').waitFor();
+});
+
+test('a draft that waits while the sign-in ends goes out after the next one', async () => {
+  const { seller, page } = await openProfile();
+  await fillForm(page, 1);
+  await page.getByTestId('photo-up').waitFor();
+  await page.context().setOffline(true);
+  await button(page, 'Publish').click();
+  await page.getByText(QUEUED).waitFor();
+  await seller.post('/auth/sign-out', {});
+  await page.context().setOffline(false);
+
+  await signInAgain(page, seller);
+  await page.getByText('“Core XR7 9qm 2021” is now online.').waitFor();
+  const again = await app.server.signUp({ email: seller.email });
+  assert.equal((await again.getAll('/me/listings')).length, 1);
+});

@@ -9,6 +9,10 @@ import { useOnline } from './useOnline';
 // A failure shows on the photo's thumbnail.
 const upload = (id, path) => uploadDraftPhoto(id, path).catch(() => {});
 
+// The cause of these is gone once the form is open and online.
+const mayTryUnasked = error =>
+  !error || ['offline', 'unauthorized'].includes(error.code);
+
 /** Uploads a draft's photos while the rest is filled in, and again when the signal returns. */
 export function useDraftUploads(id) {
   const online = useOnline();
@@ -22,7 +26,7 @@ export function useDraftUploads(id) {
     if (online) {
       const known = useDraftStore.getState().transfers;
       unsentPaths(draftById(id))
-        .filter(path => (known[path]?.error?.code ?? 'offline') === 'offline')
+        .filter(path => mayTryUnasked(known[path]?.error))
         .forEach(path => upload(id, path));
     }
   }, [id, online, photoCount]);

@@ -80,6 +80,7 @@ export default function DetailFields({ values, errors, change, anchor }) {
             gear && t('post.form.example', { value: gear.sizeExample })
           }
           hint={sizeHint(values, t)}
+          style={styles.wider}
         />
         <TextField {...textField('year')} inputMode="numeric" />
       </View>

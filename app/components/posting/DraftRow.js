@@ -49,7 +49,8 @@ function useStanding(draft) {
     });
     return ['time', 'warning', text];
   }
-  return ['cloud-offline', 'warning', t('post.draft.waitsForSignal')];
+  const text = listingId ? 'post.draft.editWaits' : 'post.draft.waitsForSignal';
+  return ['cloud-offline', 'warning', t(text)];
 }
 
 export default function DraftRow({ draft }) {

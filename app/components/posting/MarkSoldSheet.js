@@ -78,7 +78,9 @@ export default function MarkSoldSheet({ listing, onClose }) {
               key={person.id}
               left={<Avatar user={person} size={34} />}
               title={person.displayName}
-              subtitle={t('post.sold.mayRate')}
+              subtitle={
+                person.id === buyerId ? t('post.sold.mayRate') : undefined
+              }
               chosen={person.id === buyerId}
               onPress={() => setBuyerId(person.id)}
             />

@@ -2,7 +2,8 @@ import { themedStyles } from '../../context/theme';
 
 export const THUMB_SIZE = 72;
 
-export default themedStyles(({ colors, radius, shadow, space }) => ({
+export default themedStyles(({ colors, radius, shadow, size, space }) => ({
+  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
   tabs: { paddingHorizontal: space.md, paddingVertical: space.xs },
   notice: { marginHorizontal: space.md, marginBottom: space.sm },
   row: {

@@ -15,6 +15,7 @@ export default function OwnListingRow({ listing, onActions }) {
   const open = useOpenListing();
   const { title, status, type, saveCount, expiresAt } = listing;
   const note = [
+    listing.size,
     status === 'active'
       ? t('post.mine.until', { date: format.date(expiresAt) })
       : t('post.mine.posted', { when: format.timeAgo(listing.publishedAt) }),

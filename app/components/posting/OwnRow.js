@@ -13,17 +13,19 @@ export default function OwnRow({
 }) {
   const styles = useStyles();
   return (
-    <View style={styles.row} testID={testID}>
-      <Touchable onPress={onPress} style={styles.rowMain}>
-        {thumb}
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          {children}
-        </View>
-      </Touchable>
-      {right}
+    <View style={styles.column}>
+      <View style={styles.row} testID={testID}>
+        <Touchable onPress={onPress} style={styles.rowMain}>
+          {thumb}
+          <View style={styles.texts}>
+            <Text variant="label" numberOfLines={2}>
+              {title}
+            </Text>
+            {children}
+          </View>
+        </Touchable>
+        {right}
+      </View>
     </View>
   );
 }

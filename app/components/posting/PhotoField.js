@@ -21,6 +21,9 @@ export default function PhotoField({
   const { stateOf, retry } = useDraftUploads(draftId);
   const room = MAX_PHOTOS - photos.length;
   const failure = photos.map(photo => stateOf(photo).error).find(Boolean);
+  const uploadProblem = failure?.isRetryable
+    ? t('post.photos.notUp')
+    : (failure?.fields?.file ?? failure?.message);
   const without = photo => photos.filter(other => other !== photo);
 
   const { actions, picking, problem } = usePhotoPicker({
@@ -45,7 +48,7 @@ export default function PhotoField({
             max: MAX_PHOTOS,
           })}
           hint={hint}
-          error={errors.photos ?? failure?.fields?.file ?? failure?.message}
+          error={errors.photos ?? uploadProblem}
         >
           {photos.length > 0 && (
             <View style={styles.grid}>

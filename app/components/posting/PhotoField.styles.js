@@ -2,7 +2,7 @@ import { themedStyles } from '../../context/theme';
 
 export default themedStyles(({ colors, radius, size, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
-  cell: { width: '25%', minWidth: 84, padding: space.xs },
+  cell: { width: '25%', minWidth: 84, maxWidth: 132, padding: space.xs },
   tile: {
     aspectRatio: 1,
     overflow: 'hidden',

@@ -14,6 +14,7 @@ export default themedStyles(({ colors, radius, size, space }) => ({
   mainAction: { flexGrow: 3, paddingHorizontal: space.md },
   pair: { flexDirection: 'row', gap: space.md },
   half: { flex: 1 },
+  wider: { flex: 1.3 },
   main: { flex: 1.6 },
   flush: { paddingHorizontal: 0, paddingVertical: 0, minHeight: size.touch },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -77,7 +77,7 @@ export default function TitleField({ values, errors, change, anchor, onDone }) {
           change({ title });
         }}
       />
-      <View style={styles.titleHelp}>
+      <View style={!errors.title && styles.titleHelp}>
         {completions.length > 0 && (
           <ChipRow style={styles.completions}>
             {completions.map(completion => (
@@ -96,7 +96,9 @@ export default function TitleField({ values, errors, change, anchor, onDone }) {
             ))}
           </ChipRow>
         )}
-        {completions.length + sizes.length === 0 && <Reading values={values} />}
+        {completions.length + sizes.length === 0 && !errors.title && (
+          <Reading values={values} />
+        )}
       </View>
       {otherSize && (
         <Banner

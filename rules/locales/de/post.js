@@ -6,7 +6,7 @@ export default {
     signInText: 'Verkaufe dein Material oder sag anderen, was du suchst.',
     notEditable: 'Diese Anzeige lässt sich nicht bearbeiten',
     offline:
-      'Veröffentliche ruhig. Die Anzeige geht raus, sobald du Empfang hast.',
+      'Mach weiter. Was du abschickst, geht raus, sobald du Empfang hast.',
     notStored:
       'Dein Gerät kann den Entwurf nicht speichern. Schaffe etwas Platz.',
     unfinished: 'Du hast einen angefangenen Entwurf',
@@ -72,7 +72,7 @@ export default {
       'Du hast so viele aktive Anzeigen wie erlaubt. Pausiere erst eine oder markiere sie als verkauft.',
     allQueued:
       'Deine wartenden Entwürfe schöpfen das Tageslimit aus. Diese Anzeige kommt danach dran.',
-    myListings: 'Meine Anzeigen',
+    myListings: 'Zum Profil',
   },
   photos: {
     label: 'Fotos ({{have}}/{{max}})',
@@ -90,7 +90,9 @@ export default {
     uploading: 'Foto {{number}} wird hochgeladen',
     waiting: 'Foto {{number}} wartet auf Empfang',
     retry: 'Nochmal',
-    retryNamed: 'Foto {{number}} erneut hochladen',
+    retryNamed: 'Foto {{number}} nochmal hochladen',
+    notUp:
+      'Ein Foto kam nicht durch. Versuch es nochmal oder mach erst einmal weiter.',
     blocked:
       'Ein Foto ist noch nicht hochgeladen. Versuche es erneut oder entferne es.',
     gone: 'Ein Foto ist nicht mehr auf diesem Gerät. Entferne es und füge es neu hinzu.',
@@ -104,6 +106,8 @@ export default {
     sending: 'Wird gesendet …',
     sendingPhoto: 'Foto {{number}} von {{total}} wird gesendet …',
     waitsForSignal: 'Wartet auf Empfang und geht dann von selbst raus.',
+    editWaits:
+      'Deine Änderungen gehen von selbst raus, sobald du Empfang hast.',
     waitsForLimit:
       '{{reason}} Diese geht raus, sobald die App nach {{time}} offen ist.',
     needsSignal:
@@ -131,9 +135,9 @@ export default {
     overLimit:
       'Als Entwurf gespeichert. Er kann ab {{time}} veröffentlicht werden.',
     refused:
-      '„{{title}}“ wurde nicht angenommen. Den Grund findest du unter Meine Anzeigen.',
+      '„{{title}}“ wurde nicht angenommen. Den Grund findest du in deinem Profil.',
     signInAgain: 'Dein Entwurf ist gesichert. Melde dich an, um ihn zu senden.',
-    draftSaved: 'Liegt unter Meine Anzeigen bei den Entwürfen.',
+    draftSaved: 'Liegt in deinem Profil bei den Entwürfen.',
     nothingToSave: 'Gib erst einen Titel ein oder füge ein Foto hinzu.',
     paused: 'Pausiert. Die Anzeige erscheint nicht mehr im Feed.',
     resumed: 'Deine Anzeige ist wieder aktiv.',

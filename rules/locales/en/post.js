@@ -5,7 +5,7 @@ export default {
     signIn: 'Sign in to post',
     signInText: 'Sell your gear, or tell riders what you are looking for.',
     notEditable: 'This listing cannot be edited',
-    offline: 'Carry on and publish. It goes out once you have a signal.',
+    offline: 'Carry on. What you send goes out once you have a signal.',
     notStored: 'This device cannot store your draft. Free some space.',
     unfinished: 'You have an unfinished draft',
     onHold:
@@ -87,6 +87,7 @@ export default {
     waiting: 'Photo {{number}} waits for a signal',
     retry: 'Retry',
     retryNamed: 'Retry photo {{number}}',
+    notUp: 'A photo did not get through. Retry it, or carry on for now.',
     blocked: 'A photo is not uploaded yet. Retry it or remove it.',
     gone: 'A photo is no longer on this device. Remove it and add it again.',
   },
@@ -99,6 +100,7 @@ export default {
     sending: 'Sending…',
     sendingPhoto: 'Sending photo {{number}} of {{total}}…',
     waitsForSignal: 'Waiting for a signal. It goes out by itself.',
+    editWaits: 'Your changes wait for a signal, and go out by themselves.',
     waitsForLimit:
       '{{reason}} This one goes when the app is open after {{time}}.',
     needsSignal: 'Keep this screen open, and try again when you have a signal.',
