@@ -16,6 +16,7 @@ import mediaRoutes from './media/routes.js';
 import moderationRoutes from './moderation/routes.js';
 import peopleRoutes from './people/routes.js';
 import placeRoutes from './places/routes.js';
+import searchJobs from './search/jobs.js';
 import searchRoutes from './search/routes.js';
 import workflowJobs from './workflows/jobs.js';
 import workflowRoutes from './workflows/routes.js';
@@ -42,6 +43,7 @@ export const ROUTES = [
 export const JOBS = {
   ...mediaJobs,
   ...accountJobs,
+  ...searchJobs,
   ...listingJobs,
   ...chatJobs,
   ...workflowJobs,

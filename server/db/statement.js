@@ -36,6 +36,8 @@ export function piece(strings, ...parts) {
 /** SQL that the code itself wrote. Never pass input here. */
 export const trusted = text => new Piece(String(text), []);
 
+export const ALWAYS = trusted('1 = 1');
+
 /** `in (…)` for a list of any length, as one parameter, so that the statement stays the same. */
 export const inList = values => new Piece(LIST, [values]);
 

@@ -1,7 +1,6 @@
-import { haversineKm, wholeKm } from '../../rules/geo.js';
 import { statusAt } from '../../rules/listingStates.js';
-import { PERSON_COLUMNS, presentPerson } from '../accounts/presentUser.js';
-import { cardOf } from '../search/card.js';
+import { PERSON_COLUMNS } from '../accounts/presentUser.js';
+import { cardOf, distanceKmOf } from '../search/card.js';
 
 export { postedFieldsOf } from '../search/card.js';
 
@@ -13,21 +12,15 @@ export const selectListings = ({ db }) =>
     .selectAll('listings')
     .select(PERSON_COLUMNS);
 
-export const distanceKmOf = (row, centre) =>
-  centre?.lat === undefined ? undefined : wholeKm(haversineKm(centre, row));
-
 /** A listing as clients get it. Only its owner gets the exact point. */
 export function presentListing(ctx, row, { viewerId, centre } = {}) {
   const card = cardOf(row);
   if (viewerId === row.owner_id) {
     Object.assign(card.location, { lat: row.lat, lng: row.lng });
   }
-  // `cardPageText` adds the same fields to a stored card.
   return {
     ...card,
     status: statusAt(row.status, row.expires_at, ctx.clock.now()),
-    saveCount: row.save_count,
-    owner: presentPerson(row),
     distanceKm: distanceKmOf(row, centre),
   };
 }

@@ -7,6 +7,7 @@ import { isoTime } from '../db/values.js';
 import { idsBlockedBy, idsHiddenFrom } from '../people/blocks.js';
 import { lockPair } from '../people/pair.js';
 import { found, Refusal } from '../refusal.js';
+import { syncOwnerCards } from '../search/sync.js';
 import { openListing } from './visibility.js';
 
 const REMINDER_LIFETIME = 30 * DAY;
@@ -100,6 +101,7 @@ export const rateDeal = (ctx, raterId, listingId, { stars, note = null }) =>
         })
         .execute();
       await addRating(tx, rated.id, stars);
+      await syncOwnerCards(tx, rated.id);
     } else if (given.stars !== stars || given.note !== note) {
       throw new Refusal('state', { text: 'people.refusal.ratedAlready' });
     }

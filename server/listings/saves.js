@@ -7,20 +7,23 @@ import { cutPage, readCursor } from '../db/paging.js';
 import { inTransaction } from '../db/transaction.js';
 import { isoTime } from '../db/values.js';
 import { Refusal } from '../refusal.js';
+import { syncCards } from '../search/sync.js';
 import { presentListing, selectListings } from './presentListing.js';
 import { keepVisible, openListing } from './visibility.js';
 
 const SCOPE = 'saves';
 
-// Not through `writeListings`: a save is no edit, and changes nothing in search.
-async function shiftSaveCount({ db }, saves, step) {
-  for (const { listing_id } of saves) {
-    await db
+// Not through `writeListings`: a save is no edit.
+async function shiftSaveCount(tx, saves, step) {
+  const ids = saves.map(save => save.listing_id);
+  for (const id of ids) {
+    await tx.db
       .updateTable('listings')
       .set({ save_count: sql`save_count + ${step}` })
-      .where('id', '=', listing_id)
+      .where('id', '=', id)
       .execute();
   }
+  await syncCards(tx, ids);
 }
 
 /** The saves whose listings the user may open, newest first, with just enough to tell. */

@@ -22,6 +22,12 @@ const MICRO = 1e6;
 const PUBLIC_MARGIN_KM = 1.1;
 
 export const toMicro = degrees => Math.round(degrees * MICRO);
+export const microBounds = ({ west, south, east, north }) => ({
+  west: toMicro(west),
+  south: toMicro(south),
+  east: toMicro(east),
+  north: toMicro(north),
+});
 export const fromMicro = micro => Math.round(micro) / MICRO;
 
 export const EVERYWHERE = { km: Infinity, conditions: [] };
@@ -55,12 +61,7 @@ export function box({ west, south, east, north }) {
   );
   return {
     vector: vectorOf(centre),
-    tiles: inTilesUnder({
-      west: toMicro(west),
-      south: toMicro(south),
-      east: toMicro(east),
-      north: toMicro(north),
-    }),
+    tiles: inTilesUnder(microBounds({ west, south, east, north })),
     km: width > 180 ? Infinity : cornerKm + PUBLIC_MARGIN_KM,
     conditions: [
       piece`s.public_lat between ${toMicro(south)} and ${toMicro(north)}`,

@@ -1,3 +1,5 @@
+import { haversineKm, wholeKm } from '../../rules/geo.js';
+import { presentPerson } from '../accounts/presentUser.js';
 import { isoTime } from '../db/values.js';
 import { presentPhoto } from '../media/uploads.js';
 
@@ -23,14 +25,15 @@ export const postedFieldsOf = row => ({
 });
 
 /**
- * The public fields that change only when a listing is written. Search keeps
- * them as JSON, which spares building them for every page.
+ * What every viewer gets of a listing's row with PERSON_COLUMNS. Search keeps
+ * it as JSON, which spares building it for every page.
  */
 export function cardOf(row) {
   const { photos, location, ...fields } = postedFieldsOf(row);
   return {
     id: String(row.id),
     ownerId: String(row.owner_id),
+    status: row.status,
     ...fields,
     photos: photos.map((photo, order) => ({ ...presentPhoto(photo), order })),
     location: {
@@ -42,8 +45,13 @@ export function cardOf(row) {
     updatedAt: isoTime(row.updated_at),
     publishedAt: isoTime(row.published_at),
     expiresAt: isoTime(row.expires_at),
+    saveCount: row.save_count,
+    owner: presentPerson(row),
   };
 }
+
+export const distanceKmOf = (row, centre) =>
+  centre?.lat === undefined ? undefined : wholeKm(haversineKm(centre, row));
 
 /** JSON in plain ASCII: one wider character would make V8 widen the whole page. */
 export const cardText = value =>

@@ -1,5 +1,4 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { PAGE_SIZE } from '../../rules/limits.js';
 import { readCursor, writeCursor } from '../db/paging.js';
 import { sign } from '../signing.js';
 
@@ -25,7 +24,7 @@ function unseal(ctx, text) {
     .readDoubleLE();
 }
 
-const cursorAt = (ctx, sort, { key, id }) =>
+export const cursorAt = (ctx, sort, { key, id }) =>
   writeCursor(ctx, `search ${sort}`, [
     sort === 'distance' ? seal(ctx, key) : key,
     id,
@@ -35,10 +34,3 @@ export function positionOf(ctx, sort, cursor) {
   const [key, id] = readCursor(ctx, `search ${sort}`, cursor);
   return { key: sort === 'distance' ? unseal(ctx, key) : key, id };
 }
-
-/** Turns up to PAGE_SIZE + 1 ordered positions into `{ids, nextCursor}`. */
-export const pageOf = (ctx, sort, rows) => ({
-  ids: rows.slice(0, PAGE_SIZE).map(row => row.id),
-  nextCursor:
-    rows.length > PAGE_SIZE ? cursorAt(ctx, sort, rows[PAGE_SIZE - 1]) : null,
-});

@@ -1,89 +1,107 @@
-import { FACETS, NAME_FILTERS } from '../../rules/filters.js';
-import { joined, piece, runStatement, trusted } from '../db/statement.js';
-import { areaOf } from './area.js';
+import { setImmediate } from 'node:timers/promises';
+import { FACETS } from '../../rules/filters.js';
+import { DAY } from '../../rules/limits.js';
+import {
+  ALWAYS,
+  joined,
+  piece,
+  runStatement,
+  trusted,
+} from '../db/statement.js';
+import { areaOf, EVERYWHERE } from './area.js';
 import { presentNames } from './nameFacets.js';
 import { countIn, fromWhere, select } from './selection.js';
-import { codeIn, TRAITS } from './traits.js';
+import { readSpans } from './spans.js';
+import { isName, tallyFor } from './tally.js';
+import { TOTALLED, totalsOf } from './totals.js';
 
-const isName = facet => NAME_FILTERS.includes(facet);
+// Wide areas are read in batches of about this many listings, which bounds the
+// memory and lets other requests in between.
+const BATCH_SIZE = 10_000;
 
-// One text for a whole column crosses into JavaScript far faster than its rows do.
-const gathered = (name, expression = trusted(`s.${name}`)) =>
-  piece`string_agg(cast(${expression} as text), ',') as ${trusted(name)}`;
+const firstSpanFor = ({ km }) => Math.max(DAY, (1200 * DAY) / km);
 
-const numbersIn = text => JSON.parse(`[${text ?? ''}]`);
-
-/**
- * Reads the listings that pass all filters, and those that miss only the filter
- * of one counted facet. `missed` names that filter by its place in `own`, from 1.
- */
-async function scan(ctx, selection, area, facets, own) {
-  const names = facets.filter(isName);
-  const columns = ['traits', ...(names.length > 0 ? ['id'] : []), ...names].map(
-    name => gathered(name),
+// A counted facet ignores its own filter. `own` holds those filters, and a row's
+// `missed` names the one that it fails by its place in `own`, from 1.
+const missesOf = (own, weightOf) =>
+  joined(
+    own.map(
+      ({ condition }, index) =>
+        piece`case when ${condition} then 0 else ${trusted(weightOf(index))} end`,
+    ),
+    ' + ',
   );
-  const misses = weightOf =>
-    joined(
-      own.map(
-        ({ condition }, index) =>
-          piece`case when ${condition} then 0 else ${trusted(weightOf(index))} end`,
-      ),
-      ' + ',
-    );
+
+/** Some columns of `source` as arrays. One text for a column crosses into JavaScript far faster than its rows do. */
+async function readColumns(ctx, names, own, source) {
+  const gathered = (name, value = trusted(`s.${name}`)) =>
+    piece`string_agg(cast(${value} as text), ',') as ${trusted(name)}`;
+  const columns = names.map(name => gathered(name));
   if (own.length > 0) {
     columns.push(
       gathered(
         'missed',
-        misses(index => index + 1),
+        missesOf(own, index => index + 1),
       ),
     );
   }
-  const source = fromWhere(
-    {
-      ...selection,
-      filters: selection.filters.filter(filter => !own.includes(filter)),
-    },
-    area,
-    ...(own.length > 1 ? [piece`${misses(() => 1)} <= 1`] : []),
-  );
   const [row] = await runStatement(
     ctx,
     piece`select ${joined(columns, ', ')} ${source}`,
   );
-  return row;
+  return Object.fromEntries(
+    Object.entries(row).map(([name, text]) => [
+      name,
+      isName(name) ? (text?.split(',') ?? []) : JSON.parse(`[${text ?? ''}]`),
+    ]),
+  );
 }
 
-function countCodes(trait, traits, counts) {
-  const totals = new Int32Array(trait.codes);
-  for (let index = 0; index < traits.length; index += 1) {
-    if (counts(index)) {
-      totals[codeIn(traits[index], trait)] += 1;
-    }
+/** Hands `take` the listings that pass all filters, or miss only one of `own`, in batches. */
+async function scan(ctx, { selection, area, facets, own }, take) {
+  const shared = {
+    ...selection,
+    filters: selection.filters.filter(filter => !own.includes(filter)),
+  };
+  const missesFew =
+    own.length > 1 ? [piece`${missesOf(own, () => 1)} <= 1`] : [];
+  if (
+    area === EVERYWHERE &&
+    selection.hasTotals &&
+    facets.every(facet => TOTALLED.includes(facet))
+  ) {
+    const source = piece`from ${totalsOf(ctx, shared)} where ${missesFew[0] ?? ALWAYS}`;
+    return take(await readColumns(ctx, ['traits', 'count'], own, source));
   }
-  return trait.values
-    .map((value, index) => [value, totals[index + 1]])
-    .filter(([, count]) => count > 0);
+  const names = facets.filter(isName);
+  const columns = ['traits', ...(names.length > 0 ? ['id'] : []), ...names];
+  let read = 0;
+  await readSpans(
+    ctx,
+    shared,
+    { firstSpan: firstSpanFor(area) },
+    async span => {
+      const source = fromWhere(span, area, ...missesFew);
+      const batch = await readColumns(ctx, columns, own, source);
+      take(batch);
+      read += batch.traits.length;
+      await setImmediate();
+      return 1 + BATCH_SIZE / (read + 1);
+    },
+  );
 }
 
-function countNames(keys, ids, counts) {
-  const totals = new Map();
-  keys.forEach((key, index) => {
-    if (key && counts(index)) {
-      const total = totals.get(key);
-      if (total) {
-        total.count += 1;
-        total.firstId = Math.min(total.firstId, ids[index]);
-      } else {
-        totals.set(key, { key, count: 1, firstId: ids[index] });
-      }
+/** What each row of a batch adds to a count that ignores the filter at `place`. */
+function weightsOf({ traits, count, missed }, place) {
+  const weights = count
+    ? Int32Array.from(count)
+    : new Int32Array(traits.length).fill(1);
+  missed?.forEach((miss, index) => {
+    if (miss !== 0 && miss !== place) {
+      weights[index] = 0;
     }
   });
-  return [...totals.values()];
-}
-
-function thatYearOrNewer(years) {
-  let sum = 0;
-  return years.toReversed().map(([year, count]) => [year, (sum += count)]);
+  return weights;
 }
 
 /** The total, and for each facet what choosing one of its values would show. */
@@ -95,24 +113,21 @@ export async function countFacets(ctx, query, viewerId) {
     return { total: await countIn(ctx, selection, area) };
   }
   const own = selection.filters.filter(({ name }) => facets.includes(name));
-  const row = await scan(ctx, selection, area, facets, own);
-  const [traits, missed, ids] = [row.traits, row.missed, row.id].map(numbersIn);
-
-  const answer = { total: traits.length - missed.filter(Boolean).length };
-  for (const facet of facets) {
-    const place = own.findIndex(({ name }) => name === facet) + 1;
-    const counts = index =>
-      own.length === 0 || missed[index] === 0 || missed[index] === place;
-    const entries = isName(facet)
-      ? await presentNames(
-          ctx,
-          facet,
-          countNames(row[facet]?.split(',') ?? [], ids, counts),
-          query[facet],
-        )
-      : countCodes(TRAITS[facet], traits, counts);
+  const tallies = new Map(facets.map(facet => [facet, tallyFor(facet)]));
+  const answer = { total: 0 };
+  await scan(ctx, { selection, area, facets, own }, batch => {
+    const passing = weightsOf(batch, 0);
+    answer.total += passing.reduce((sum, weight) => sum + weight, 0);
+    for (const [facet, tally] of tallies) {
+      const place = own.findIndex(({ name }) => name === facet) + 1;
+      tally.add(batch, place ? weightsOf(batch, place) : passing);
+    }
+  });
+  for (const [facet, tally] of tallies) {
     answer[facet] = Object.fromEntries(
-      facet === 'yearMin' ? thatYearOrNewer(entries) : entries,
+      isName(facet)
+        ? await presentNames(ctx, facet, tally.totals(), query[facet])
+        : tally.totals(),
     );
   }
   return answer;

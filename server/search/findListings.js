@@ -1,13 +1,15 @@
-import { DAY, HOUR, LISTING_LIFETIME, PAGE_SIZE } from '../../rules/limits.js';
+import { DAY, HOUR, PAGE_SIZE } from '../../rules/limits.js';
 import { piece, runStatement, trusted } from '../db/statement.js';
 import { areaOf, circle, closenessTo } from './area.js';
-import { pageOf, positionOf } from './cursors.js';
+import { withCards } from './cardPage.js';
+import { positionOf } from './cursors.js';
 import { kmAt, vectorOf } from './grid.js';
 import { fromWhere, select } from './selection.js';
+import { readSpans } from './spans.js';
 
 const FIRST_KM = 2;
 
-/** The first `limit` rows of `{key, id}` by `key`, after a position. */
+/** The first `limit` rows by `key`, with their cards, after a position. */
 function firstRows(ctx, { key, isUpward, after, limit }, source) {
   const [direction, beyond] = isUpward ? ['asc', '>'] : ['desc', '<'];
   const later = after
@@ -15,8 +17,11 @@ function firstRows(ctx, { key, isUpward, after, limit }, source) {
     : trusted('');
   return runStatement(
     ctx,
-    piece`select ${key} as key, s.id ${source} ${later}
-      order by ${trusted(`1 ${direction}, 2 ${direction} limit ${limit}`)}`,
+    withCards(
+      piece`select ${key} as key, s.id ${source} ${later}`,
+      trusted(`1 ${direction}, 2 ${direction}`),
+      limit,
+    ),
   );
 }
 
@@ -30,22 +35,13 @@ const firstSpanFor = ({ km }) => Math.max(HOUR, (150 * DAY) / km);
 /** Reads ever longer spans of time, each before the last, until they fill a page. */
 async function byNewest(ctx, selection, area, page) {
   const order = { ...page, key: trusted('s.published_at') };
-  const start = page.after?.key ?? ctx.clock.now();
-  const { lead } = selection;
-  const time = trusted(lead ? 'w.published_at' : 's.published_at');
+  const spans = { before: page.after?.key, firstSpan: firstSpanFor(area) };
   const rows = [];
-  let until = page.after?.key ?? Number.MAX_SAFE_INTEGER;
-  let span = lead && !lead.isCommon ? Infinity : firstSpanFor(area);
-  while (rows.length < page.limit && until > 0) {
-    const since = span < LISTING_LIFETIME ? Math.round(start - span) : 0;
-    const window = piece`${time} between ${since} and ${until}`;
-    const source = lead
-      ? fromWhere({ ...selection, lead: { ...lead, window } }, area)
-      : fromWhere(selection, area, window);
-    rows.push(...(await firstRows(ctx, order, source)));
-    until = since - 1;
-    span *= (2 * page.limit) / (rows.length + 1);
-  }
+  await readSpans(ctx, selection, spans, async recent => {
+    const rest = { ...order, limit: page.limit - rows.length };
+    rows.push(...(await firstRows(ctx, rest, fromWhere(recent, area))));
+    return rows.length < page.limit ? (2 * page.limit) / (rows.length + 1) : 0;
+  });
   return rows;
 }
 
@@ -74,15 +70,14 @@ export async function byDistance(ctx, selection, area, page, centre) {
 
 const FINDERS = { newest: byNewest, price: byPrice, distance: byDistance };
 
-/** One page of `{ids, nextCursor}` for a query as `listQuery` gives it. */
-export async function findListingIds(ctx, query, viewerId) {
-  const { sort = 'newest', cursor } = query;
+/** The rows of one page and the first of the next, for a query as `listQuery` gives it. */
+export async function findListings(ctx, query, viewerId) {
+  const { sort, cursor } = query;
   const after = cursor ? positionOf(ctx, sort, cursor) : undefined;
   const area = areaOf(query);
   const selection = await select(ctx, query, viewerId, area);
   const page = { after, limit: PAGE_SIZE + 1 };
-  const rows = selection.isEmpty
+  return selection.isEmpty
     ? []
-    : await FINDERS[sort](ctx, selection, area, page, query);
-  return pageOf(ctx, sort, rows);
+    : FINDERS[sort](ctx, selection, area, page, query);
 }

@@ -1,13 +1,23 @@
 import { inList, piece, runStatement, trusted } from '../db/statement.js';
-import { box, byTiles, fromMicro, toMicro } from './area.js';
+import { box, byTiles, fromMicro, microBounds, toMicro } from './area.js';
 import { fromWhere, select } from './selection.js';
-import { DATE_LINE, SOUTH_POLE, TILE_BITS } from './tiles.js';
+import {
+  DATE_LINE,
+  SOUTH_POLE,
+  splitTiles,
+  TILE_BITS,
+  TILE_SIDES,
+} from './tiles.js';
+import { totalsOf } from './totals.js';
 
 const MOST_SINGLE_PINS = 300;
 // Clusters are squares of a power of two, so they stay put while the map is panned.
 const SQUARES_ACROSS = 16;
 
 async function singlePins(ctx, ids) {
+  if (ids.length === 0) {
+    return [];
+  }
   const rows = await runStatement(
     ctx,
     piece`select id, public_lat, public_lng, price, currency, type, category
@@ -35,14 +45,45 @@ const clusterPin = square => ({
   bounds: {
     west: fromMicro(square.west),
     south: fromMicro(square.south),
-    east: fromMicro(square.east),
+    // The last tile of a row reaches past 180°.
+    east: fromMicro(Math.min(square.east, -DATE_LINE)),
     north: fromMicro(square.north),
   },
 });
 
+// A view across 180° can hold both ends of a square, which then stay apart.
+const squareOf = (view, lat, lng) =>
+  piece`${trusted(`(${lat} + ${-SOUTH_POLE}) >> ${squareBitsFor(view)}, (${lng} + ${-DATE_LINE}) >> ${squareBitsFor(view)}, ${lng}`)} >= ${toMicro(view.west)}`;
+
+/** Sums up the listings of `source` in parts, of which none reaches over two squares of the view. */
+export const scannedParts = (
+  source,
+  view,
+  part = squareOf(view, 's.public_lat', 's.public_lng'),
+) =>
+  piece`select count(*) as count, sum(s.id) as id_sum,
+      sum(s.public_lat) as lat_sum, sum(s.public_lng) as lng_sum,
+      min(s.public_lng) as west, max(s.public_lng) as east,
+      min(s.public_lat) as south, max(s.public_lat) as north
+    ${source} group by ${part}`;
+
+/** The same from the fewest rows: whole tiles need no sorting, and those inside the view no scan. */
+function partsOf(ctx, selection, area, view) {
+  if (squareBitsFor(view) < TILE_BITS) {
+    return scannedParts(fromWhere(selection, area), view);
+  }
+  if (!selection.hasTotals) {
+    return scannedParts(fromWhere(selection, area), view, trusted('s.tile'));
+  }
+  const { edge, inner } = splitTiles(microBounds(view));
+  return piece`${scannedParts(fromWhere(selection, { ...area, tiles: edge }), view, trusted('s.tile'))}
+    union all select count, id_sum, lat_sum, lng_sum, ${TILE_SIDES}
+    from ${totalsOf(ctx, selection, inner)}`;
+}
+
 /** One pin for each listing of `source` or, where they are too many, for each square of the view. */
-export async function pinsOf(ctx, source, view, { hasTiles } = {}) {
-  const few = await runStatement(
+export async function pinsOf(ctx, view, { source, parts, run = runStatement }) {
+  const few = await run(
     ctx,
     piece`select s.id ${source} limit ${trusted(MOST_SINGLE_PINS + 1)}`,
   );
@@ -52,26 +93,13 @@ export async function pinsOf(ctx, source, view, { hasTiles } = {}) {
       few.map(row => row.id),
     );
   }
-  const bits = squareBitsFor(view);
-  // A view across 180° can hold both ends of a square, which then stay apart.
-  const squareOf = (lat, lng) =>
-    piece`${trusted(`(${lat} + ${-SOUTH_POLE}) >> ${bits}, (${lng} + ${-DATE_LINE}) >> ${bits}, ${lng}`)} >= ${toMicro(view.west)}`;
-  const part =
-    hasTiles && bits >= TILE_BITS
-      ? trusted('s.tile')
-      : squareOf('s.public_lat', 's.public_lng');
-  const squares = await runStatement(
+  const squares = await run(
     ctx,
-    piece`select sum(count) as count, min(id) as id,
-        sum(lat) / sum(count) as lat, sum(lng) / sum(count) as lng,
+    piece`select sum(count) as count, sum(id_sum) as id,
+        sum(lat_sum) / sum(count) as lat, sum(lng_sum) / sum(count) as lng,
         min(west) as west, min(south) as south, max(east) as east, max(north) as north
-      from (
-        select count(*) as count, min(s.id) as id,
-          sum(s.public_lat) as lat, sum(s.public_lng) as lng,
-          min(s.public_lng) as west, min(s.public_lat) as south,
-          max(s.public_lng) as east, max(s.public_lat) as north
-        ${source} group by ${part}
-      ) parts group by ${squareOf('parts.south', 'parts.west')}`,
+      from (${parts()}) parts
+      group by ${squareOf(view, 'parts.south', 'parts.west')} having sum(count) > 0`,
   );
   const alone = squares
     .filter(square => square.count === 1)
@@ -86,5 +114,8 @@ export async function pinsOf(ctx, source, view, { hasTiles } = {}) {
 export async function findPins(ctx, query, viewerId) {
   const area = byTiles(box(query), query);
   const selection = await select(ctx, query, viewerId, area);
-  return pinsOf(ctx, fromWhere(selection, area), query, { hasTiles: true });
+  return pinsOf(ctx, query, {
+    source: fromWhere(selection, area),
+    parts: () => partsOf(ctx, selection, area, query),
+  });
 }

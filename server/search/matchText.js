@@ -1,4 +1,5 @@
 import {
+  ALWAYS,
   inList,
   joined,
   piece,
@@ -17,7 +18,7 @@ const COMMON = 1000;
 const MOST_TERMS_WEIGHED = 6;
 
 export const inRegionsOf = area =>
-  area.km <= REGION.widestKm ? inCellsOf(area, REGION, 'w') : trusted('1 = 1');
+  area.km <= REGION.widestKm ? inCellsOf(area, REGION, 'w') : ALWAYS;
 
 /** The indexed words that start with `prefix`. It hops from one to the next, however common they are. */
 async function completionsOf(ctx, prefix) {

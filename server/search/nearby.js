@@ -7,10 +7,11 @@ import {
 } from '../../rules/geo.js';
 import { joined, piece, runStatement, trusted } from '../db/statement.js';
 import { inLanguage } from '../places/countryNames.js';
-import { byTiles, circle, EVERYWHERE, isWithin } from './area.js';
+import { byTiles, circle, EVERYWHERE, fromMicro, isWithin } from './area.js';
 import { byDistance } from './findListings.js';
 import { vectorOf } from './grid.js';
 import { countIn, fromWhere, select } from './selection.js';
+import { totalsOf } from './totals.js';
 
 const NEAREST_PLACES = 3;
 const BUSIEST_PLACES = 15;
@@ -94,17 +95,33 @@ async function nearestPlaces(ctx, selection, centre) {
   return places.sort((a, b) => a.distanceKm - b.distanceKm);
 }
 
-async function busiestPlaces(ctx, selection) {
-  const tiles = await runStatement(
+/** The middle of the gear in each of the busiest tiles. */
+async function busiestPoints(ctx, selection) {
+  const world = byTiles(EVERYWHERE);
+  const [count, lat, lng, source] = selection.hasTotals
+    ? [
+        'sum(count)',
+        'lat_sum',
+        'lng_sum',
+        piece`from ${totalsOf(ctx, selection, world.tiles)}`,
+      ]
+    : ['count(*)', 'public_lat', 'public_lng', fromWhere(selection, world)];
+  const rows = await runStatement(
     ctx,
-    piece`select min(s.id) as id ${fromWhere(selection, byTiles(EVERYWHERE))}
-      group by s.tile order by count(*) desc, 1 limit ${trusted(BUSIEST_TILES)}`,
+    piece`select ${trusted(`sum(${lat}) / ${count} as lat, sum(${lng}) / ${count} as lng`)} ${source}
+      group by s.tile ${trusted(`having ${count} > 0 order by ${count} desc, s.tile limit ${BUSIEST_TILES}`)}`,
   );
+  return rows.map(row => ({
+    lat: fromMicro(row.lat),
+    lng: fromMicro(row.lng),
+  }));
+}
+
+async function busiestPlaces(ctx, selection) {
   const places = [];
   const isNew = point =>
     places.every(place => haversineKm(place, point) > DEFAULT_RADIUS_KM);
-  for (const { id } of tiles) {
-    const point = await publicPointOf(ctx, id);
+  for (const point of await busiestPoints(ctx, selection)) {
     if (isNew(point)) {
       const place = await placeAt(
         ctx,

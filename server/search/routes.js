@@ -4,10 +4,10 @@ import {
   listQuery,
   mapQuery,
 } from '../../rules/filters.js';
-import { cardPageText } from '../listings/cardPage.js';
 import { languageOf } from '../translate.js';
+import { cardPageText } from './cardPage.js';
 import { countFacets } from './facets.js';
-import { findListingIds } from './findListings.js';
+import { findListings } from './findListings.js';
 import { findPins } from './mapPins.js';
 import { findNearby } from './nearby.js';
 
@@ -21,10 +21,9 @@ export default async function searchRoutes(app, { ctx }) {
     '/listings',
     forAnyone('Search active listings', listQuery),
     async ({ query, userId }, reply) => {
-      const page = await findListingIds(ctx, query, userId);
-      const text = await cardPageText(ctx, page, query);
+      const rows = await findListings(ctx, query, userId);
       reply.type('application/json; charset=utf-8');
-      return text;
+      return cardPageText(ctx, rows, query);
     },
   );
 

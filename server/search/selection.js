@@ -1,4 +1,5 @@
 import {
+  ALWAYS,
   inList,
   joined,
   piece,
@@ -6,9 +7,10 @@ import {
   trusted,
 } from '../db/statement.js';
 import { hiddenFrom } from '../people/blocks.js';
-import { inCellsOf } from './area.js';
+import { EVERYWHERE, inCellsOf } from './area.js';
 import { filterConditions, isUnexpired } from './conditions.js';
 import { matchText, inRegionsOf } from './matchText.js';
+import { TOTALLED, totalsOf } from './totals.js';
 
 const NOTHING = trusted('1 = 0');
 
@@ -26,8 +28,11 @@ export async function select(ctx, query, viewerId, area) {
   if (text === null) {
     conditions.push(NOTHING);
   }
+  const filters = filterConditions(ctx, query);
   return {
-    filters: filterConditions(ctx, query),
+    viewerId,
+    filters,
+    hasTotals: !query.q && filters.every(({ name }) => TOTALLED.includes(name)),
     conditions: text ? conditions.concat(text.conditions) : conditions,
     lead: text?.lead,
     isEmpty: text === null,
@@ -35,7 +40,10 @@ export async function select(ctx, query, viewerId, area) {
 }
 
 /** The `from … where …` of a selection in an area, with the listings as `s`. */
-export function fromWhere({ filters, conditions, lead }, area, ...more) {
+export function fromWhere({ filters, conditions, lead, span }, area, ...more) {
+  const inSpan = span
+    ? piece`${trusted(lead ? 'w' : 's')}.published_at between ${span.since} and ${span.until}`
+    : ALWAYS;
   const all = joined(
     [
       ...filters.map(filter => filter.condition),
@@ -46,19 +54,21 @@ export function fromWhere({ filters, conditions, lead }, area, ...more) {
     ' and ',
   );
   if (!lead) {
-    return piece`from search_listings s where ${area.tiles ?? inCellsOf(area)} and ${all}`;
+    return piece`from search_listings s where ${area.tiles ?? inCellsOf(area)} and ${inSpan} and ${all}`;
   }
   return piece`from (
       select distinct w.id from search_words w
       where w.word ${inList(lead.words)} and ${inRegionsOf(area)}
-        and ${lead.window ?? trusted('1 = 1')}
+        and ${inSpan}
     ) found cross join search_listings s where s.id = found.id and ${all}`;
 }
 
 export async function countIn(ctx, selection, area) {
   const [{ total }] = await runStatement(
     ctx,
-    piece`select count(*) as total ${fromWhere(selection, area)}`,
+    selection.hasTotals && area === EVERYWHERE
+      ? piece`select coalesce(sum(count), 0) as total from ${totalsOf(ctx, selection)}`
+      : piece`select count(*) as total ${fromWhere(selection, area)}`,
   );
   return total;
 }

@@ -1,10 +1,18 @@
+import { PERSON_COLUMNS } from '../accounts/presentUser.js';
 import { isPostgres } from '../db/connect.js';
 import { readFact, settleFact, writeFact } from '../db/facts.js';
-import { inList, piece, runStatement, trusted } from '../db/statement.js';
+import {
+  ALWAYS,
+  inList,
+  piece,
+  runStatement,
+  trusted,
+} from '../db/statement.js';
 import { inTransaction } from '../db/transaction.js';
 import { cardOf, cardText } from './card.js';
 import { fingerprintOf } from './fingerprint.js';
 import { searchRowOf, wordsIn } from './searchRow.js';
+import { shiftTotals } from './totals.js';
 
 const BATCH_SIZE = 500;
 const BUILT_FROM = 'searchBuiltFrom';
@@ -15,26 +23,45 @@ function* batchesOf(items, size) {
   }
 }
 
-async function add(tx, ids) {
-  const rowsOfIds = await runStatement(
+/** The rows of those of some listings that search shows. */
+async function shownOf(tx, ids) {
+  const rows = await runStatement(
     tx,
-    piece`select listings.*, users.kind, users.status as owner_status
+    piece`select listings.*, ${trusted(PERSON_COLUMNS)}
       from listings join users on users.id = listings.owner_id
       where listings.id ${inList(ids)}`,
   );
-  const listings = rowsOfIds.filter(
-    row => row.status === 'active' && row.owner_status === 'active',
+  return rows.filter(
+    row => row.status === 'active' && row.user_status === 'active',
   );
-  if (listings.length === 0) {
-    return;
+}
+
+async function insert({ db }, table, rows) {
+  if (rows.length > 0) {
+    await db.insertInto(table).values(rows).execute();
   }
+}
+
+const addCards = (tx, listings) =>
+  insert(
+    tx,
+    'search_cards',
+    listings.map(listing => ({
+      id: listing.id,
+      lat: listing.lat,
+      lng: listing.lng,
+      card: cardText(cardOf(listing)),
+    })),
+  );
+
+const removeCards = (tx, ids) =>
+  runStatement(tx, piece`delete from search_cards where id ${inList(ids)}`);
+
+async function add(tx, ids) {
+  const listings = await shownOf(tx, ids);
   const rows = listings.map(listing => searchRowOf(listing, tx.rates));
-  await tx.db.insertInto('search_listings').values(rows).execute();
-  const cards = listings.map(listing => ({
-    id: listing.id,
-    card: cardText(cardOf(listing)),
-  }));
-  await tx.db.insertInto('search_cards').values(cards).execute();
+  await insert(tx, 'search_listings', rows);
+  await addCards(tx, listings);
 }
 
 /** Files the words of some search rows, in the index's own order, which is much the quickest. */
@@ -52,10 +79,7 @@ function addWords(tx, condition) {
 }
 
 async function remove(tx, ids) {
-  await runStatement(
-    tx,
-    piece`delete from search_cards where id ${inList(ids)}`,
-  );
+  await removeCards(tx, ids);
   const rows = await runStatement(
     tx,
     piece`delete from search_listings where id ${inList(ids)}
@@ -73,31 +97,46 @@ async function remove(tx, ids) {
 /** Brings the search tables in step with these listings, in the transaction that changed them. */
 export async function syncListings(tx, ids) {
   for (const batch of batchesOf(ids, BATCH_SIZE)) {
+    const inBatch = piece`s.id ${inList(batch)}`;
+    await shiftTotals(tx, -1, inBatch);
     await remove(tx, batch);
     await add(tx, batch);
-    await addWords(tx, piece`s.id ${inList(batch)}`);
+    await addWords(tx, inBatch);
+    await shiftTotals(tx, 1, inBatch);
   }
 }
 
-/** Does so for all of a user's listings, after their kind or status changed. */
-export async function syncOwner(tx, userId) {
+/** The same for a change to locked listings that shows on their cards, but that no filter reads. */
+export async function syncCards(tx, ids) {
+  for (const batch of batchesOf(ids, BATCH_SIZE)) {
+    await removeCards(tx, batch);
+    await addCards(tx, await shownOf(tx, batch));
+  }
+}
+
+async function lockListingsOf(tx, userId) {
   const listings = await tx.db
     .selectFrom('listings')
     .select('id')
     .where('owner_id', '=', userId)
     .where('status', 'in', ['active', 'hidden'])
-    // A moderator or the expiry sweep may be changing one of them just now.
-    .$if(isPostgres(tx.db), query => query.orderBy('id').forUpdate())
+    // A moderator, a save or the expiry sweep may be changing one of them just now.
+    .$if(isPostgres(tx.db), query => query.orderBy('id').forNoKeyUpdate())
     .execute();
-  await syncListings(
-    tx,
-    listings.map(listing => listing.id),
-  );
+  return listings.map(listing => listing.id);
 }
 
+/** After a user's kind or status changed. */
+export const syncOwner = async (tx, userId) =>
+  syncListings(tx, await lockListingsOf(tx, userId));
+
+/** After their name, picture or rating changed. */
+export const syncOwnerCards = async (tx, userId) =>
+  syncCards(tx, await lockListingsOf(tx, userId));
+
 export async function rebuildSearch(tx) {
-  for (const table of ['search_words', 'search_cards', 'search_listings']) {
-    await tx.db.deleteFrom(table).execute();
+  for (const table of ['totals', 'words', 'cards', 'listings']) {
+    await tx.db.deleteFrom(`search_${table}`).execute();
   }
   const { last } = await tx.db
     .selectFrom('listings')
@@ -107,7 +146,8 @@ export async function rebuildSearch(tx) {
     const ids = Array.from({ length: BATCH_SIZE }, (_, at) => after + at + 1);
     await add(tx, ids);
   }
-  await addWords(tx, trusted('1 = 1'));
+  await addWords(tx, ALWAYS);
+  await shiftTotals(tx, 1, ALWAYS);
 }
 
 /** At start: rebuilds the search tables if the rates, the catalogue or the word reader changed. */

@@ -1,4 +1,4 @@
-import { inList, piece } from '../db/statement.js';
+import { inList, piece, trusted } from '../db/statement.js';
 
 // Tiles are squares of latitude and longitude, in millionths of a degree, over
 // public points. Their sides are powers of two, so each map cluster is made of whole tiles.
@@ -19,19 +19,53 @@ export const tileOf = (lat, lng) => rowOf(lat) * COLUMNS + columnOf(lng);
 export const inTileRows = (south, north) =>
   piece`s.tile between ${rowOf(south) * COLUMNS} and ${(rowOf(north) + 1) * COLUMNS - 1}`;
 
-/** The same for the tiles under some bounds, unless they are too many to list. */
-export function inTilesUnder({ west, south, east, north }) {
-  const first = columnOf(west);
-  const width = columnOf(east) - first + 1 + (west > east ? COLUMNS : 0);
-  const height = rowOf(north) - rowOf(south) + 1;
-  if (width * height > MOST_LISTED) {
-    return undefined;
-  }
-  const tiles = Array.from(
-    { length: width * height },
-    (_, index) =>
-      (rowOf(south) + Math.floor(index / width)) * COLUMNS +
-      ((first + (index % width)) % COLUMNS),
+const columnsUnder = ({ west, east }) =>
+  Array.from(
+    {
+      length: columnOf(east) - columnOf(west) + 1 + (west > east ? COLUMNS : 0),
+    },
+    (_, index) => (columnOf(west) + index) % COLUMNS,
   );
-  return piece`s.tile ${inList(tiles)}`;
+
+const rowsUnder = ({ south, north }) =>
+  Array.from(
+    { length: rowOf(north) - rowOf(south) + 1 },
+    (_, index) => rowOf(south) + index,
+  );
+
+const tilesAt = (rows, columns) =>
+  rows.flatMap(row => columns.map(column => row * COLUMNS + column));
+
+/** The same for the tiles under some bounds, unless they are too many to list. */
+export function inTilesUnder(bounds) {
+  const [rows, columns] = [rowsUnder(bounds), columnsUnder(bounds)];
+  return rows.length * columns.length > MOST_LISTED
+    ? undefined
+    : piece`s.tile ${inList(tilesAt(rows, columns))}`;
 }
+
+/** Conditions for the tiles on the `edge` of some bounds, and for the `inner` ones, which they hold whole. */
+export function splitTiles(bounds) {
+  const [rows, columns] = [rowsUnder(bounds), columnsUnder(bounds)];
+  const endsOf = list => [list[0], list.at(-1)];
+  const edge = [
+    ...tilesAt(endsOf(rows), columns),
+    ...tilesAt(rows, endsOf(columns)),
+  ];
+  return {
+    edge: piece`s.tile ${inList(edge)}`,
+    inner: piece`s.tile between ${(rows[0] + 1) * COLUMNS} and ${rows.at(-1) * COLUMNS - 1}
+      and (s.tile + ${COLUMNS - columns[0]}) % ${trusted(COLUMNS)} between 1 and ${columns.length - 2}`,
+  };
+}
+
+/** The columns west, south, east and north of the tile `s.tile`. */
+export const TILE_SIDES = trusted(
+  [
+    [`s.tile % ${COLUMNS}`, DATE_LINE, 'west', 'east'],
+    [`s.tile / ${COLUMNS}`, SOUTH_POLE, 'south', 'north'],
+  ].map(([step, origin, low, high]) => {
+    const start = `((${step}) << ${TILE_BITS}) + ${origin}`;
+    return `${start} as ${low}, ${start} + ${2 ** TILE_BITS - 1} as ${high}`;
+  }),
+);

@@ -31,6 +31,13 @@ export const packTraits = values =>
     0,
   );
 
+/** The bits that hold these traits. */
+export const maskOf = names =>
+  names.reduce(
+    (sum, name) => sum + (TRAITS[name].codes - 1) * TRAITS[name].unit,
+    0,
+  );
+
 export const codeIn = (packed, { unit, codes }) =>
   Math.floor(packed / unit) & (codes - 1);
 

@@ -4,7 +4,7 @@ import { startSession } from '../accounts/sessions.js';
 import { saveProfile } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
 import { idsBlockedBy } from '../people/blocks.js';
-import { syncOwner } from '../search/sync.js';
+import { syncOwner, syncOwnerCards } from '../search/sync.js';
 
 export const describeOwnUser = async (ctx, user) =>
   presentOwnUser(user, await idsBlockedBy(ctx, user.id));
@@ -21,6 +21,11 @@ export const changeProfile = (ctx, userId, changes) =>
     const user = await saveProfile(tx, before, changes);
     if (user.kind !== before.kind) {
       await syncOwner(tx, userId);
+    } else if (
+      user.display_name !== before.display_name ||
+      user.avatar_key !== before.avatar_key
+    ) {
+      await syncOwnerCards(tx, userId);
     }
     return user;
   });

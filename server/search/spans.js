@@ -1,0 +1,17 @@
+import { LISTING_LIFETIME } from '../../rules/limits.js';
+
+/**
+ * Calls `read` with a selection narrowed to one span of time after the other, going
+ * back from `before` or from now. It returns the factor by which the time covered
+ * so far should grow, or 0 to stop.
+ */
+export async function readSpans(ctx, selection, { before, firstSpan }, read) {
+  const start = before ?? ctx.clock.now();
+  let until = before ?? Number.MAX_SAFE_INTEGER;
+  let span = selection.lead && !selection.lead.isCommon ? Infinity : firstSpan;
+  while (until > 0 && span > 0) {
+    const since = span < LISTING_LIFETIME ? Math.round(start - span) : 0;
+    span *= await read({ ...selection, span: { since, until } });
+    until = since - 1;
+  }
+}
