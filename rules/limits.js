@@ -12,13 +12,13 @@ export const CODE_LENGTH = 6;
 
 /** The shortest and longest text that each field takes. */
 export const TEXT_LENGTH = {
-  title: { min: 5, max: 80 },
+  title: { min: 5, max: 80, oneLine: true },
   description: { max: 2000 },
-  brand: { max: 60 },
-  model: { max: 60 },
-  size: { max: 40 },
-  placeName: { min: 1, max: 120 },
-  displayName: { min: 2, max: 40 },
+  brand: { max: 60, oneLine: true },
+  model: { max: 60, oneLine: true },
+  size: { max: 40, oneLine: true },
+  placeName: { min: 1, max: 120, oneLine: true },
+  displayName: { min: 2, max: 40, oneLine: true },
   bio: { max: 500 },
   phone: { max: 30 },
   website: { max: 200 },

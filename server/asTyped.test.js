@@ -48,6 +48,13 @@ test('text that shows nothing counts as empty, and other text is kept as typed',
   assert.deepEqual([listing.brand, listing.description], [null, description]);
 });
 
+test('a title or name pasted over several lines becomes one line', async () => {
+  const { title } = await ana.publish({ title: 'Evo\t9 m²\r\nwith bar' });
+  assert.equal(title, 'Evo 9 m² with bar');
+  const user = await ana.patch('/me', { displayName: 'Ana\nRuiz' });
+  assert.equal(user.displayName, 'Ana Ruiz');
+});
+
 test('a query takes a decimal comma, and names what it cannot read', async () => {
   const { id } = await ben.publish({ category: 'wing', size: '4,5m' });
   for (const size of ['4.5', '4,5', ' 4,50 ', '+4.5']) {

@@ -5,13 +5,15 @@ import { TEXT_LENGTH } from '../limits.js';
 const isStorable = text =>
   !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 
+const LINE_BREAKS = /[\t\n\v\f\r\u2028\u2029]+/g;
 const looksBlank = text => !/[^\s\p{Cf}\u2800\u3164]/u.test(text);
 
 /** Trimmed text of a length from TEXT_LENGTH. Text that shows nothing counts as empty. */
-export const text = ({ min = 0, max }) =>
+export const text = ({ min = 0, max, oneLine }) =>
   z
     .string()
     .overwrite(typed => (looksBlank(typed) ? '' : typed.trim()))
+    .overwrite(typed => (oneLine ? typed.replace(LINE_BREAKS, ' ') : typed))
     .min(min)
     .max(max)
     .refine(isStorable, 'problem.unreadableText');
