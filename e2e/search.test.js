@@ -69,7 +69,7 @@ describe('search', () => {
     await button(page, '“9 qm Kite” near Cumbuco').click();
     await page.getByText('No match within 250 km of Cumbuco.').waitFor();
     await expectAccessible(page);
-    await button(page, 'Close sizes · 1 kite').click();
+    await button(page, 'Similar sizes · 1 kite').click();
     await button(page, 'Remove 9–10 m²').waitFor();
     await page.getByTestId('listing-card').filter({ visible: true }).click();
     await button(page, 'Message').waitFor();

@@ -5,7 +5,7 @@ export default {
   similar: 'Similar gear nearby',
   showOnMap: 'Show on the map',
   without: 'Without “{{filter}}”',
-  closeSizes: 'Close sizes',
+  closeSizes: 'Similar sizes',
   facet: {
     type: 'Listing type',
     sellerKind: 'Seller',
