@@ -35,8 +35,10 @@ test('a long Select is searched in a sheet', async () => {
 test("a toast leaves the header's buttons free, and goes by itself", async () => {
   const user = await app.server.signUp();
   const page = await app.open({ user, place: TARIFA, path: 'post' });
+  const saveDraft = button(page, 'Save draft');
+  await saveDraft.waitFor();
   const headerEnd = bottomOf(await button(page, 'Close').boundingBox());
-  await button(page, /draft/i).click();
+  await saveDraft.click();
   await page.waitForFunction(
     end =>
       document.querySelector('[data-testid=toast] img')?.getBoundingClientRect()
