@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
@@ -9,20 +8,10 @@ import { Refusal } from '../refusal.js';
 import { guardRoutes } from './access.js';
 import { answerError, answerUnreadable } from './errors.js';
 import { loggerOptions } from './logging.js';
+import { securityHeaders } from './securityHeaders.js';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUESTS_PER_MINUTE = 1200;
-
-const CONTENT_POLICY = {
-  defaultSrc: ["'none'"],
-  scriptSrc: ["'self'"],
-  styleSrc: ["'self'"],
-  imgSrc: ["'self'", 'blob:'],
-  connectSrc: ["'self'"],
-  baseUri: ["'none'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
 
 export function createFastify(config, logStream) {
   return Fastify({
@@ -60,10 +49,7 @@ export async function prepareApp(app, ctx) {
   app.setNotFoundHandler((request, reply) =>
     answerError(new Refusal('not_found'), request, reply),
   );
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    strictTransportSecurity: !ctx.config.local,
-  });
+  app.addHook('onRequest', securityHeaders(ctx.config));
   await app.register(compress, {
     globalDecompression: false,
     encodings: ['gzip'],

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
+import { securityHeaders } from './securityHeaders.js';
 
 // react-native-web writes its styles at run time, and picked photos are blobs.
 const APP_POLICY = {
@@ -17,13 +18,11 @@ const APP_POLICY = {
 const PAGE = {
   config: { access: 'open', rateLimit: false },
   schema: { hide: true },
-  helmet: {
-    contentSecurityPolicy: { useDefaults: false, directives: APP_POLICY },
-  },
 };
 
 export default async function webAppRoutes(app, { ctx }) {
   const { webDir } = ctx.config;
+  app.addHook('onRequest', securityHeaders(ctx.config, APP_POLICY));
   await app.register(serveStatic, { serve: false });
 
   for (const path of ['/', '/app']) {
