@@ -3,12 +3,15 @@ import { piece, trusted } from '../db/statement.js';
 import { distanceKmOf } from './card.js';
 import { cursorAt } from './cursors.js';
 
-/** The SQL for the first `count` rows of `found`, a query of `key` and `id`, each with its stored card. */
+/**
+ * The SQL for the first `count` rows of `found`, a query of `key` and `id`, each with its
+ * stored card. SQLite would plan anew for each limit that is a bare parameter.
+ */
 export const withCards = (found, order, count) =>
   piece`select found.key, found.id, card, lat, lng
     from (${found} order by ${order} limit ${trusted(PAGE_SIZE + 1)}) found
     cross join search_cards where search_cards.id = found.id
-    order by ${order} limit ${count}`;
+    order by ${order} limit ${count} + 0`;
 
 function itemText(row, centre) {
   const km = distanceKmOf(row, centre);
