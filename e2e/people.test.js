@@ -336,3 +336,27 @@ test('a visitor is asked to sign in on every page of an account', async () => {
     await page.close();
   }
 });
+
+test('on a small phone a long bio is folded, and the buttons stay in one row in view', async () => {
+  const school = await app.server.signUp({
+    kind: 'school',
+    homeSpot: spot('Freetown', 8),
+    bio: 'We renew our kites every autumn. '.repeat(15),
+    phone: '+232 76 123 456',
+    showPhone: true,
+    website: 'example.com',
+  });
+  const viewport = { width: 320, height: 568 };
+  const page = await app.open({
+    user: await app.server.signUp(),
+    path: `u/${school.id}`,
+    viewport,
+  });
+  const topOf = async name => (await button(page, name).boundingBox()).y;
+  assert.ok((await topOf('Call')) < viewport.height - 44);
+  assert.equal(await button(page, 'Website').count(), 0);
+  const folded = await topOf('Message');
+  await button(page, 'Read more').click();
+  await button(page, 'Read more').waitFor({ state: 'detached' });
+  assert.ok((await topOf('Message')) > folded);
+});

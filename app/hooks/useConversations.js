@@ -1,4 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useIsFetching } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { PAGE_SIZE } from '../../rules/limits';
@@ -40,8 +41,9 @@ export function useInbox(userId, filter) {
 
   // A page may hold nothing that passes, and then no scrolling asks for the next.
   const isShort = items.length < PAGE_SIZE / 2 && list.hasMore && !list.error;
+  const isFetching = useIsFetching({ queryKey: chatKey(userId, 'inbox') }) > 0;
   useEffect(() => {
-    if (isShort) {
+    if (isShort && !isFetching) {
       list.loadMore();
     }
   });

@@ -13,7 +13,7 @@ export default function CloseDealButton({ listing, other, onClosed }) {
 
   async function closeDeal() {
     const agreed = await confirm({
-      title: t(`chat.deal.${type}`, { name: other.displayName }),
+      title: t(`chat.deal.${type}.question`, { name: other.displayName }),
       message: `${t('post.sold.final', { title })} ${t('post.sold.mayRate')}`,
       confirmLabel: t(`post.sold.${type}.confirm`),
     });
@@ -29,9 +29,7 @@ export default function CloseDealButton({ listing, other, onClosed }) {
     <Button
       compact
       variant="secondary"
-      title={t(
-        type === 'sell' ? 'post.owner.markSold' : 'post.owner.markFound',
-      )}
+      title={t(`chat.deal.${type}.button`)}
       loading={move.isPending}
       onPress={closeDeal}
     />

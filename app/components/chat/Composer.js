@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { fieldProblems } from '../../../rules/problems';
 import { messageText } from '../../../rules/schemas/chat';
+import { MAX_FONT_SCALE } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
 import { tap } from '../../device/haptics';
 import { useOutbox } from '../../hooks/useOutbox';
@@ -84,6 +85,7 @@ export default function Composer({ userId, conversation, opener, onSent }) {
         />
         <TextInput
           multiline
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-label={t('chat.compose.label')}
           placeholder={t('chat.compose.label')}
           placeholderTextColor={colors.muted}

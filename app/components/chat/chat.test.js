@@ -10,6 +10,12 @@ import { AppState } from 'react-native';
 import { launchApp, phone, startServer } from '../../testing';
 import { say } from '../../testing/say';
 
+// One spy for every restart of the app.
+const mockSetString = jest.fn();
+jest.mock('@react-native-clipboard/clipboard', () => ({
+  setString: mockSetString,
+}));
+
 const TITLE = 'Duotone Evo 9 m²';
 
 let server;
@@ -212,8 +218,7 @@ test('a held message can be copied, and reported if it is someone else’s', asy
   expect(screen.queryByRole('button', { name: 'Report message' })).toBeNull();
   await press('Copy text');
   await screen.findByText('Text copied');
-  const clipboard = require('@react-native-clipboard/clipboard');
-  expect(clipboard.setString).toHaveBeenCalledWith('None');
+  expect(mockSetString).toHaveBeenCalledWith('None');
 
   await hold('Any repairs?');
   await press('Report message');

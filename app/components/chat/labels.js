@@ -14,8 +14,8 @@ const REASONS = {
   gone: 'chat.refusal.gone',
   forbidden: 'chat.refusal.gone',
   // Text is checked before it is queued, so only a photo can be invalid.
-  validation: 'photo.unreadable',
-  unreadable: 'photo.unreadable',
+  validation: 'picker.unreadable',
+  unreadable: 'picker.unreadable',
 };
 
 /** Why a message failed or a conversation is closed, from its code. */

@@ -2,24 +2,29 @@ import { View } from 'react-native';
 import { useOpenProfile } from '../../hooks/usePeople';
 import { Avatar, Text, Touchable } from '../shared';
 import useStyles from './PersonCard.styles';
+import { useCramped } from './useCramped';
 
-/** A card that opens a profile. `children` are the lines under the name; `action` stands at the right. */
+/** A card that opens a profile. `children` are the lines under the name; `action` stands at the right, or below where room is short. */
 export default function PersonCard({ user, action, footer, children }) {
   const styles = useStyles();
   const open = useOpenProfile();
+  const isCramped = useCramped();
   return (
     <View testID="person-card" style={styles.card}>
-      <View style={styles.top}>
-        <Touchable onPress={() => open(user)} style={styles.person}>
+      <View style={isCramped ? styles.stacked : styles.top}>
+        <Touchable
+          onPress={() => open(user)}
+          style={[styles.person, !isCramped && styles.grows]}
+        >
           <Avatar user={user} size={48} />
-          <View style={styles.texts}>
+          <View style={styles.grows}>
             <Text weight="700" numberOfLines={2}>
               {user.displayName}
             </Text>
             {children}
           </View>
         </Touchable>
-        {action}
+        {action && <View style={isCramped && styles.below}>{action}</View>}
       </View>
       {footer}
     </View>

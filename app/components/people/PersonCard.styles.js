@@ -9,11 +9,12 @@ export default themedStyles(({ colors, radius, shadow, space }) => ({
     ...shadow.card,
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { gap: space.xs },
+  below: { alignSelf: 'flex-end' },
   person: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
   },
-  texts: { flex: 1 },
+  grows: { flex: 1 },
 }));

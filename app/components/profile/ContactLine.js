@@ -16,7 +16,7 @@ export default function ContactLine({ me: { phone, showPhone, website } }) {
   return (
     <Touchable
       onPress={() => navigation.navigate('EditProfile')}
-      style={styles.contact}
+      style={styles.link}
     >
       <Icon name="chatbubble-ellipses-outline" size={16} color="muted" />
       <Text variant="caption" style={styles.texts}>

@@ -13,7 +13,7 @@ function FollowedPerson({ user }) {
   return (
     <Touchable onPress={() => open(user)} style={styles.person}>
       <Avatar user={user} size={56} />
-      <Text variant="small" color="text" center numberOfLines={2}>
+      <Text variant="small" color="text" center numberOfLines={1}>
         {user.displayName}
       </Text>
     </Touchable>

@@ -2,6 +2,6 @@ import { themedStyles } from '../../context/theme';
 
 export default themedStyles(({ space }) => ({
   people: { gap: space.xs, padding: space.sm },
-  person: { width: 80, alignItems: 'center', gap: space.xs },
+  person: { width: 96, alignItems: 'center', gap: space.xs },
   heading: { paddingHorizontal: space.md, paddingBottom: space.sm },
 }));

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import PlaceLine from '../people/PlaceLine';
 import Standing from '../people/Standing';
 import { Avatar, Text, Touchable } from '../shared';
+import Bio from './Bio';
 import useStyles from './ProfileSummary.styles';
 
 function Count({ label, value, onPress }) {
@@ -48,7 +49,7 @@ export default function ProfileSummary({
             <Standing long={!withKind} user={user} />
           </View>
         </View>
-        {Boolean(user.bio) && <Text selectable>{user.bio}</Text>}
+        {Boolean(user.bio) && <Bio text={user.bio} />}
         {contact}
         <View style={styles.counts}>
           <Count label={t('people.profile.active')} value={user.activeCount} />

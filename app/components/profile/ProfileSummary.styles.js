@@ -15,7 +15,7 @@ export default themedStyles(({ colors, size, space }) => ({
   },
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: space.xxs },
-  contact: {
+  link: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

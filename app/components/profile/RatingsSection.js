@@ -16,9 +16,9 @@ function Rating({ rating: { rater, raterRole, stars, note, createdAt } }) {
     <View style={[styles.column, styles.spaced]}>
       <PersonCard
         user={{ ...rater, displayName: nameOf(t, rater) }}
-        action={<Stars value={stars} />}
         footer={note && <Text selectable>{note}</Text>}
       >
+        <Stars value={stars} />
         <Text variant="caption">
           {`${t(`people.rating.role.${raterRole}`)} · ${format.timeAgo(createdAt)}`}
         </Text>

@@ -6,6 +6,7 @@ import { useMe } from '../../hooks/useMe';
 import MessageButton from '../chat/MessageButton';
 import BlockedNotice from '../people/BlockedNotice';
 import FollowButton from '../people/FollowButton';
+import { useCramped } from '../people/useCramped';
 import { Button, IconButton } from '../shared';
 import useStyles from './profile.styles';
 
@@ -31,6 +32,8 @@ export default function UserButtons({ user }) {
   const me = useMe();
   const { call, visit } = useContact();
   const isBlocked = useIsBlocked(user);
+  // The website is also under About.
+  const hasRoomForWebsite = !useCramped() || !user.phone;
   if (me?.id === user.id) {
     return <EditProfileButton />;
   }
@@ -49,7 +52,7 @@ export default function UserButtons({ user }) {
           onPress={() => call(user.phone)}
         />
       )}
-      {user.website && (
+      {user.website && hasRoomForWebsite && (
         <IconButton
           variant="outline"
           icon="globe-outline"

@@ -71,8 +71,8 @@ export default {
       'Die Nachricht konnte auf diesem Gerät nicht gespeichert werden. Versuch es noch einmal.',
   },
   deal: {
-    sell: 'An {{name}} verkauft?',
-    wanted: 'Von {{name}} bekommen?',
+    sell: { button: 'Verkauft?', question: 'An {{name}} verkauft?' },
+    wanted: { button: 'Gefunden?', question: 'Von {{name}} bekommen?' },
   },
   delivery: {
     sending: 'Wird gesendet',

@@ -74,8 +74,8 @@ export default {
     notSaved: 'The message could not be saved on this device. Try again.',
   },
   deal: {
-    sell: 'Sold to {{name}}?',
-    wanted: 'Got it from {{name}}?',
+    sell: { button: 'Mark sold', question: 'Sold to {{name}}?' },
+    wanted: { button: 'Mark found', question: 'Got it from {{name}}?' },
   },
   delivery: {
     sending: 'Sending',

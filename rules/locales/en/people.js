@@ -41,6 +41,7 @@ export default {
     followers: 'Followers',
     followerCount_one: 'Follower',
     followerCount_other: 'Followers',
+    readMore: 'Read more',
     sections: 'Sections',
     gear: 'Gear',
     ratings: 'Ratings',
