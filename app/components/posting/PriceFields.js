@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CURRENCIES, minorDigits } from '../../../rules/money/currencies';
 import { readPrice } from '../../../rules/money/readPrice';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { usePlaceCurrency } from '../../hooks/usePlaceCurrency';
 import { Banner, Select, TextField, ToggleRow } from '../shared';
 import useStyles from './PostForm.styles';
@@ -30,6 +31,7 @@ export default function PriceFields({
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const sideBySide = !useLargeText();
   const local = usePlaceCurrency(values.location);
   const [chosenByHand, setChosenByHand] = useState(false);
   const currency = values.currency ?? local ?? format.currency;
@@ -51,7 +53,10 @@ export default function PriceFields({
 
   return (
     <View style={styles.stack}>
-      <View {...anchor('price', 'currency')} style={styles.pair}>
+      <View
+        {...anchor('price', 'currency')}
+        style={sideBySide ? styles.pair : styles.section}
+      >
         <TextField
           ref={inputRef}
           label={t(selling ? 'gear.field.price' : 'post.form.budget')}
@@ -62,7 +67,7 @@ export default function PriceFields({
           onChangeText={price =>
             change({ price, currency: price || chosenByHand ? currency : null })
           }
-          style={styles.main}
+          style={sideBySide && styles.main}
         />
         <Select
           search
@@ -74,7 +79,7 @@ export default function PriceFields({
             setChosenByHand(true);
             change({ currency: code });
           }}
-          style={styles.half}
+          style={sideBySide && styles.half}
         />
       </View>
       {local && local !== currency && !chosenByHand && (
