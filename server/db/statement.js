@@ -41,6 +41,10 @@ export const ALWAYS = trusted('1 = 1');
 /** `in (…)` for a list of any length, as one parameter, so that the statement stays the same. */
 export const inList = values => new Piece(LIST, [values]);
 
+/** `in (…)` for a query of few rows. PostgreSQL might expect many, and scan the whole table. */
+export const inFewRows = ({ db }, query) =>
+  isPostgres(db) ? piece`= any(array(${query}))` : piece`in (${query})`;
+
 export const joined = (pieces, separator) =>
   new Piece(
     pieces.map(part => part.text).join(separator),

@@ -16,7 +16,10 @@ const expireBatch = ctx =>
       .where(
         'id',
         'in',
-        overdue(tx.db.selectFrom('listings')).select('id').limit(BATCH_SIZE),
+        overdue(tx.db.selectFrom('listings'))
+          .select('id')
+          .orderBy('expires_at')
+          .limit(BATCH_SIZE),
       )
       .returning('id')
       .execute();

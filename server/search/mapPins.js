@@ -1,4 +1,4 @@
-import { inList, piece, runStatement, trusted } from '../db/statement.js';
+import { inFewRows, piece, runStatement, trusted } from '../db/statement.js';
 import { box, byTiles, fromMicro, microBounds, toMicro } from './area.js';
 import { fromWhere, select } from './selection.js';
 import {
@@ -14,23 +14,20 @@ const MOST_SINGLE_PINS = 300;
 // Clusters are squares of a power of two, so they stay put while the map is panned.
 const SQUARES_ACROSS = 16;
 
-async function singlePins(ctx, ids) {
-  if (ids.length === 0) {
-    return [];
-  }
-  const rows = await runStatement(
-    ctx,
-    piece`select id, public_lat, public_lng, price, currency, type, category
-      from listings where id ${inList(ids)} order by id`,
-  );
-  return rows.map(({ id, public_lat: lat, public_lng: lng, ...gear }) => ({
-    lat,
-    lng,
-    count: 1,
-    id: String(id),
-    ...gear,
-  }));
-}
+const PIN_COLUMNS = trusted(
+  'listings.id, public_lat, public_lng, price, currency, type, category',
+);
+
+const singlePin = row => ({
+  lat: row.public_lat,
+  lng: row.public_lng,
+  count: 1,
+  id: String(row.id),
+  price: row.price,
+  currency: row.currency,
+  type: row.type,
+  category: row.category,
+});
 
 function squareBitsFor({ west, south, east, north }) {
   const width = east - west + (west > east ? 360 : 0);
@@ -83,31 +80,29 @@ function partsOf(ctx, selection, area, view) {
 
 /** One pin for each listing of `source` or, where they are too many, for each square of the view. */
 export async function pinsOf(ctx, view, { source, parts, run = runStatement }) {
+  const most = trusted(MOST_SINGLE_PINS);
+  // Too many give one row, which says so.
   const few = await run(
     ctx,
-    piece`select s.id ${source} limit ${trusted(MOST_SINGLE_PINS + 1)}`,
+    piece`with few as materialized (select s.id ${source} limit ${most} + 1)
+      select (select count(*) from few) as count, ${PIN_COLUMNS} from listings
+      where id ${inFewRows(ctx, piece`select id from few limit (select case when count(*) > ${most} then 1 else ${most} end from few)`)}
+      order by id`,
   );
-  if (few.length <= MOST_SINGLE_PINS) {
-    return singlePins(
-      ctx,
-      few.map(row => row.id),
-    );
+  if (few.every(row => row.count <= MOST_SINGLE_PINS)) {
+    return few.map(singlePin);
   }
   const squares = await run(
     ctx,
-    piece`select sum(count) as count, sum(id_sum) as id,
-        sum(lat_sum) / sum(count) as lat, sum(lng_sum) / sum(count) as lng,
-        min(west) as west, min(south) as south, max(east) as east, max(north) as north
-      from (${parts()}) parts
-      group by ${squareOf(view, 'parts.south', 'parts.west')} having sum(count) > 0`,
+    piece`select squares.*, ${PIN_COLUMNS} from (
+        select sum(count) as count, cast(case when sum(count) = 1 then sum(id_sum) end as bigint) as only_id,
+          sum(lat_sum) / sum(count) as lat, sum(lng_sum) / sum(count) as lng,
+          min(west) as west, min(south) as south, max(east) as east, max(north) as north
+        from (${parts()}) parts
+        group by ${squareOf(view, 'parts.south', 'parts.west')} having sum(count) > 0
+      ) squares left join listings on listings.id = only_id`,
   );
-  const alone = squares
-    .filter(square => square.count === 1)
-    .map(square => square.id);
-  return [
-    ...squares.filter(square => square.count > 1).map(clusterPin),
-    ...(await singlePins(ctx, alone)),
-  ];
+  return squares.map(square => (square.id ? singlePin : clusterPin)(square));
 }
 
 /** The pins in a view. Only public points count. */

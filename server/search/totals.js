@@ -1,5 +1,6 @@
 import {
   ALWAYS,
+  inFewRows,
   inList,
   joined,
   piece,
@@ -58,8 +59,8 @@ export function totalsOf(ctx, { filters, viewerId }, tiles) {
       where ${where(tiles ?? trusted(`s.tile = ${WORLD_TILE}`))} group by 1
       union all
       select ${key}, -1, -s.id, -s.public_lat, -s.public_lng
-      from (${unseen}) unseen cross join search_listings s
-      where s.id = unseen.id and ${where(tiles ?? ALWAYS)}
+      from search_listings s
+      where s.id ${inFewRows(ctx, unseen)} and ${where(tiles ?? ALWAYS)}
     ) s`;
 }
 
