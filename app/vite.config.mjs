@@ -1,8 +1,21 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
+import { precompressed } from './web/plugins/precompressed.mjs';
+import { serviceWorker } from './web/plugins/serviceWorker.mjs';
+import { usedIcons } from './web/plugins/usedIcons.mjs';
 
 const here = (...parts) => path.join(import.meta.dirname, ...parts);
+
+const SOURCES = [
+  'components',
+  'constants',
+  'context',
+  'device',
+  'hooks',
+  'service',
+  'utils',
+];
 
 const PACKAGES_WITH_JSX =
   /node_modules\/react-native-(super-grid|ratings|image-viewing)\//;
@@ -38,12 +51,19 @@ const requiredPictures = {
 export default defineConfig({
   root: here('web'),
   base: '/app/',
-  plugins: [jsxInJs, requiredPictures],
+  plugins: [
+    jsxInJs,
+    requiredPictures,
+    usedIcons(SOURCES.map(folder => here(folder))),
+    serviceWorker(here('web/serviceWorker.js')),
+    precompressed,
+  ],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: ['.web.js', '.mjs', '.js', '.json'],
     alias: [
       { find: /^react-native$/, replacement: here('web/reactNative.js') },
+      { find: /^lodash$/, replacement: here('web/lodash.js') },
       // The ES module builds of these two mix in require().
       {
         find: /^react-native-(alert-notification|element-dropdown)$/,

@@ -7,3 +7,8 @@ import './page.css';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// Browsers allow a worker only over HTTPS or on localhost. The app works without one.
+navigator.serviceWorker
+  ?.register('/app/serviceWorker.js', { scope: '/app' })
+  .catch(console.warn);

@@ -1,3 +1,4 @@
+/* The build puts in just the icons that the app uses. */
 @font-face {
   font-family: Ionicons;
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
@@ -25,4 +26,9 @@ html {
   inset: 0;
   display: flex;
   overflow: clip;
+}
+
+/* Shown while the script downloads. */
+#root:empty {
+  background: url('../assets/icon.svg') center / 96px no-repeat;
 }

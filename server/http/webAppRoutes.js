@@ -23,7 +23,7 @@ const PAGE = {
 export default async function webAppRoutes(app, { ctx }) {
   const { webDir } = ctx.config;
   app.addHook('onRequest', securityHeaders(ctx.config, APP_POLICY));
-  await app.register(serveStatic, { serve: false });
+  await app.register(serveStatic, { serve: false, preCompressed: true });
 
   for (const path of ['/', '/app']) {
     app.get(path, PAGE, (request, reply) => reply.redirect('/app/'));
@@ -31,10 +31,19 @@ export default async function webAppRoutes(app, { ctx }) {
 
   // The names of assets change with their content.
   app.get('/app/assets/:file', PAGE, ({ params }, reply) =>
-    reply.sendFile(params.file, join(webDir, 'assets'), {
-      maxAge: '1y',
-      immutable: true,
-    }),
+    reply
+      .header('vary', 'accept-encoding')
+      .sendFile(params.file, join(webDir, 'assets'), {
+        maxAge: '1y',
+        immutable: true,
+      }),
+  );
+
+  // The Feed's address is /app, just outside the worker's own folder.
+  app.get('/app/serviceWorker.js', PAGE, (request, reply) =>
+    reply
+      .header('service-worker-allowed', '/app')
+      .sendFile('serviceWorker.js', webDir, { maxAge: 0 }),
   );
 
   // Every other path is a screen, which the app finds by itself.
