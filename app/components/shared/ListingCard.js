@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenListing } from '../../hooks/useListingCache';
+import { unbroken } from '../../utils/gearText';
 import Badge from './Badge';
 import useStyles from './ListingCard.styles';
 import ListingThumb from './ListingThumb';
@@ -37,7 +38,7 @@ function ListingCard({ listing, note, onPress, style }) {
       <View style={styles.texts}>
         <Price listing={listing} />
         <Text variant="label" numberOfLines={2}>
-          {listing.title}
+          {unbroken(listing.title)}
         </Text>
         <Text variant="small" numberOfLines={2}>
           {summaryOf(listing, t)}
@@ -49,7 +50,7 @@ function ListingCard({ listing, note, onPress, style }) {
           )}
         </Text>
         {Boolean(note) && (
-          <Text variant="small" weight="600" color="success">
+          <Text variant="small" weight="600" color="success" numberOfLines={2}>
             {note}
           </Text>
         )}
