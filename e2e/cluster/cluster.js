@@ -3,6 +3,7 @@ import { startMinio } from '../../scripts/minio.js';
 import { startPostgres } from '../../scripts/postgres.js';
 import { createClient } from '../../server/testing/client.js';
 import { createStorage } from '../../server/testing/harness.js';
+import { raceFor } from '../../server/testing/locks.js';
 import {
   openMailbox,
   productionSettings,
@@ -50,19 +51,6 @@ async function assemble(keep, settings) {
   const rowsOf = async (...query) => (await database.query(...query)).rows;
   let clockOffset = 0;
 
-  /** Holds back writes to `table` until both servers wait to make one, so that they truly race. */
-  async function raceFor(table, begin) {
-    await database.query(`begin; lock table ${table} in exclusive mode`);
-    const begun = begin();
-    const bothWaiting = until(`both servers to wait for ${table}`, async () => {
-      const waiting = await rowsOf(
-        'select pid from pg_locks where not granted',
-      );
-      return waiting.length >= 2;
-    }).finally(() => database.query('commit'));
-    return (await Promise.all([begun, bothWaiting]))[0];
-  }
-
   async function startServer() {
     const storage = await keep(createStorage(null), it => it.remove());
     const starting = startServerProcess({
@@ -85,7 +73,7 @@ async function assemble(keep, settings) {
     });
 
   // Every new table writes to pg_type.
-  const servers = await raceFor('pg_type', () =>
+  const servers = await raceFor(database, 'pg_type', () =>
     Promise.all([startServer(), startServer()]),
   );
 
@@ -100,7 +88,7 @@ async function assemble(keep, settings) {
     async passTime(ms) {
       await jobsToEnd();
       clockOffset += ms;
-      await raceFor('jobs', () =>
+      await raceFor(database, 'jobs', () =>
         Promise.all(servers.map(server => server.advanceClock(ms))),
       );
       await jobsToEnd();

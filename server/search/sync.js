@@ -135,6 +135,13 @@ export const syncOwnerCards = async (tx, userId) =>
   syncCards(tx, await lockListingsOf(tx, userId));
 
 export async function rebuildSearch(tx) {
+  if (isPostgres(tx.db)) {
+    // Other processes go on reading; their writes and folds wait.
+    await runStatement(
+      tx,
+      piece`lock table listings, search_totals in exclusive mode`,
+    );
+  }
   for (const table of ['totals', 'words', 'cards', 'listings']) {
     await tx.db.deleteFrom(`search_${table}`).execute();
   }
