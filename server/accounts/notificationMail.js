@@ -1,3 +1,4 @@
+import { isAddressRefused } from '../jobs/mailer.js';
 import { sign } from '../signing.js';
 import { translatorFor } from '../translate.js';
 
@@ -9,9 +10,9 @@ export function unsubscribeUrl(ctx, userId, kinds) {
 }
 
 /** Mails a `users` row, with the way to stop these `kinds`. Call it from a job. */
-export function sendNotification(ctx, user, { kinds, subject, text }) {
+export async function sendNotification(ctx, user, { kinds, subject, text }) {
   const url = unsubscribeUrl(ctx, user.id, kinds);
-  return ctx.mailer.send({
+  const mail = {
     to: user.email,
     subject,
     text: `${text}\n\n${translatorFor(user.language)('mail.unsubscribe', { url })}\n`,
@@ -19,7 +20,16 @@ export function sendNotification(ctx, user, { kinds, subject, text }) {
       'List-Unsubscribe': `<${url}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     },
-  });
+  };
+  try {
+    await ctx.mailer.send(mail);
+  } catch (error) {
+    // Mail servers distrust a sender who keeps trying a dead address.
+    if (!isAddressRefused(error)) {
+      throw error;
+    }
+    ctx.log.warn({ err: error }, 'a notification was refused and dropped');
+  }
 }
 
 /** Whether a `users` row can and wants to get mail of this kind. */

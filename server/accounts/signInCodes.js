@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import { CODE_LENGTH, HOUR, MINUTE } from '../../rules/limits.js';
 import { forgive, refund, spend } from '../db/rateLimit.js';
+import { isAddressRefused } from '../jobs/mailer.js';
 import { invalid, Refusal } from '../refusal.js';
 import { isSigned, sign } from '../signing.js';
 import { translatorFor } from '../translate.js';
@@ -52,9 +53,7 @@ export async function sendCode(ctx, { email, ip, language }) {
   } catch (cause) {
     await forgive(ctx, RESEND_WAIT, email);
     await refund(ctx, CODES_PER_ADDRESS, email);
-    const addressRefused =
-      cause.command === 'RCPT TO' && cause.responseCode >= 500;
-    throw addressRefused
+    throw isAddressRefused(cause)
       ? invalid('email', 'problem.email')
       : new Refusal('unavailable', { text: 'refusal.mailDown', cause });
   }
@@ -90,7 +89,10 @@ export async function redeemCode(ctx, { email, code, ip }) {
     throw invalid('code', 'problem.codeWrong');
   }
   const used =
-    stored && (await discardCodes(ctx, 'code_hash', '=', stored.code_hash));
+    stored &&
+    (await discardCodes(ctx, is =>
+      is.and({ email, code_hash: stored.code_hash }),
+    ));
   if (!used && !isFixed) {
     throw invalid('code', 'problem.codeExpired');
   }

@@ -11,6 +11,15 @@ const SMTP_TIMEOUTS = {
 
 export const mailFolderIn = dataDir => join(dataDir, 'mail');
 
+/**
+ * Whether a failed `send` was refused for good because of its address. Codes 530
+ * and 5.7.x are about the sender's rights, which the operator can mend.
+ */
+export const isAddressRefused = ({ command, responseCode, response }) =>
+  command === 'RCPT TO' &&
+  responseCode >= 500 &&
+  !/^(530|\d+[ -]5\.7\.)/.test(response);
+
 /** Sends plain-text mail over SMTP. Local mode without SMTP_URL saves it as .eml files. */
 export function createMailer({ smtpUrl, mailFrom, dataDir }) {
   const transport = nodemailer.createTransport(
