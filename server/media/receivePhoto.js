@@ -1,4 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { MAX_PHOTO_BYTES } from '../../rules/limits.js';
 import { invalid, Refusal } from '../refusal.js';
@@ -33,6 +36,29 @@ function refuse(cause) {
     : missing();
 }
 
+/** A file without a name: an original may hold a position, and must not outlive a killed process. */
+async function openScratchFile() {
+  const path = join(tmpdir(), randomUUID());
+  const file = await open(path, 'wx+', 0o600);
+  await rm(path);
+  return file;
+}
+
+/** Writes the form's one file to `scratch`, and returns its part. */
+async function saveFilePart(request, scratch) {
+  let saved;
+  for await (const part of request.files()) {
+    await scratch.writeFile(part.file);
+    saved = part;
+  }
+  return saved;
+}
+
+async function readWhole(file) {
+  const { size } = await file.stat();
+  return (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
+}
+
 /** What `processPhoto` makes of the field "file" of a multipart request. */
 export async function receivePhoto(request) {
   if (!request.isMultipart()) {
@@ -41,15 +67,19 @@ export async function receivePhoto(request) {
   if (request.headers['content-length'] > MAX_FORM_BYTES) {
     throw tooLarge();
   }
-  const { files } = await request.saveRequestFiles().catch(refuse);
-  const part = files.find(file => file.fieldname === 'file');
-  if (!part) {
-    throw missing();
+  const scratch = await openScratchFile().catch(refuse);
+  try {
+    const part = await saveFilePart(request, scratch).catch(refuse);
+    if (part?.fieldname !== 'file') {
+      throw missing();
+    }
+    if (part.file.truncated) {
+      throw tooLarge();
+    }
+    return await inMemory(async () =>
+      processPhoto(await readWhole(scratch).catch(refuse)),
+    );
+  } finally {
+    await scratch.close();
   }
-  if (part.file.truncated) {
-    throw tooLarge();
-  }
-  return inMemory(async () =>
-    processPhoto(await readFile(part.filepath).catch(refuse)),
-  );
 }
