@@ -55,6 +55,19 @@ test('a title or name pasted over several lines becomes one line', async () => {
   assert.equal(user.displayName, 'Ana Ruiz');
 });
 
+test('colour codes and other control characters are dropped from pasted text', async () => {
+  const listing = await ana.publish({
+    title: '\x1b[1;31mEvo\x1b[0m 9\x07 m²\x85with bar \x7f',
+    description: 'Two\tbags\r\nOne\x08 pump',
+  });
+  assert.equal(listing.title, 'Evo 9 m² with bar');
+  assert.equal(listing.description, 'Two\tbags\r\nOne pump');
+  await assert.rejects(
+    ana.publish({ title: '\x07'.repeat(9) }),
+    /400.*"title"/,
+  );
+});
+
 test('a query takes a decimal comma, and names what it cannot read', async () => {
   const { id } = await ben.publish({ category: 'wing', size: '4,5m' });
   for (const size of ['4.5', '4,5', ' 4,50 ', '+4.5']) {

@@ -5,15 +5,19 @@ import { TEXT_LENGTH } from '../limits.js';
 const isStorable = text =>
   !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 
-const LINE_BREAKS = /[\t\n\v\f\r\u2028\u2029]+/g;
+const LINE_BREAKS = /[\t\n\v\f\r\x85\u2028\u2029]+/g;
+// A terminal's colour codes, and control characters other than NUL and white space.
+// eslint-disable-next-line no-control-regex
+const CONTROLS = /\x1b\[[\d;]*m|[\x01-\x08\x0e-\x1f\x7f-\x84\x86-\x9f]/g;
 const looksBlank = text => !/[^\s\p{Cf}\u2800\u3164]/u.test(text);
 
 /** Trimmed text of a length from TEXT_LENGTH. Text that shows nothing counts as empty. */
 export const text = ({ min = 0, max, oneLine }) =>
   z
     .string()
-    .overwrite(typed => (looksBlank(typed) ? '' : typed.trim()))
+    .overwrite(typed => typed.replace(CONTROLS, ''))
     .overwrite(typed => (oneLine ? typed.replace(LINE_BREAKS, ' ') : typed))
+    .overwrite(typed => (looksBlank(typed) ? '' : typed.trim()))
     .min(min)
     .max(max)
     .refine(isStorable, 'problem.unreadableText');
