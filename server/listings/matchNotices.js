@@ -1,8 +1,9 @@
+import { PERSON_COLUMNS } from '../accounts/presentUser.js';
 import { pageNewestFirst } from '../db/paging.js';
 import { countRows } from '../db/values.js';
 import { sendToUsers } from '../live/hub.js';
 import { idsHiddenFrom } from '../people/blocks.js';
-import { presentListing, selectListings } from './presentListing.js';
+import { presentListing } from './presentListing.js';
 import { inState } from './visibility.js';
 
 /** Tells a Wanted listing's poster of an offer, unless they were told before. Says whether it did. */
@@ -30,9 +31,16 @@ export async function noticeMatch(tx, wanted, offer) {
 
 /** The user's notices whose offer is still to be had and still wanted. */
 export const selectOpenNotices = (ctx, userId, hiddenIds) =>
-  selectListings(ctx)
-    .innerJoin('match_notices as notice', 'notice.offer_id', 'listings.id')
-    .innerJoin('listings as wanted', 'wanted.id', 'notice.wanted_id')
+  ctx.db
+    .selectFrom('match_notices as notice')
+    // Cross joins make SQLite start from the notices, not from all listings.
+    .crossJoin('listings')
+    .crossJoin('listings as wanted')
+    .innerJoin('users', 'users.id', 'listings.owner_id')
+    .selectAll('listings')
+    .select(PERSON_COLUMNS)
+    .whereRef('listings.id', '=', 'notice.offer_id')
+    .whereRef('wanted.id', '=', 'notice.wanted_id')
     .where('notice.user_id', '=', userId)
     .where(inState(ctx, 'active'))
     .where('users.status', '=', 'active')

@@ -26,7 +26,10 @@ const STILL_NEWS = {
           .select('followee_id')
           .where('follower_id', '=', userId),
       ),
-  expired: ctx => selectListings(ctx).where(inState(ctx, 'expired')),
+  expired: (ctx, userId) =>
+    selectListings(ctx)
+      .where('listings.owner_id', '=', userId)
+      .where(inState(ctx, 'expired')),
 };
 
 async function newsFor(ctx, user, items) {
