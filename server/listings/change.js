@@ -84,14 +84,8 @@ async function movedColumns(tx, listing, status, buyerId) {
     return { status, buyer_id: buyerId };
   }
   if (status === 'deleted') {
-    // Conversations keep showing the cover; the other photos are let go.
-    const cover = JSON.parse(listing.photos).slice(0, 1);
-    await holdUploads(
-      tx,
-      holderOf(listing.id),
-      cover.map(photo => photo.key),
-    );
-    return { status, photos: JSON.stringify(cover) };
+    await holdUploads(tx, holderOf(listing.id), []);
+    return { status, photos: '[]' };
   }
   return { status };
 }

@@ -134,3 +134,14 @@ test('an upload lasts 7 days after the last thing lets go of it', async () => {
   assert.equal(await server.ctx.photoStore.get(`${loose.key}.jpg`), null);
   await assert.rejects(rider.publish({ photos: [loose] }), /400.*"photos"/);
 });
+
+test('a deleted listing lets go of every photo, its cover too', async () => {
+  const photos = [await rider.upload(), await rider.upload()];
+  await rider.delete(`/listings/${(await rider.publish({ photos })).id}`);
+  server.clock.advance(8 * DAY);
+  await server.runJobs();
+  assert.deepEqual(
+    await Promise.all(photos.map(photo => statusOf(photo.url))),
+    [404, 404],
+  );
+});
