@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { DAY } from '../../rules/limits.js';
-import { piece, runStatement } from '../db/statement.js';
+import { inList, piece, runStatement } from '../db/statement.js';
 import { inTransaction, lockRow } from '../db/transaction.js';
 import { announce } from '../live/hub.js';
 import { Refusal } from '../refusal.js';
@@ -54,17 +55,25 @@ export async function refreshSession(ctx, refreshToken) {
   return tokensFor(ctx, sessionId, generation + 1);
 }
 
-/** The live session `{id, user_id}` that an access token names, if any. */
-export async function sessionOf(ctx, accessToken) {
-  const sessionId = await ctx.accessTokens.sessionIdOf(accessToken);
-  if (!sessionId) {
-    return undefined;
-  }
-  const [session] = await runStatement(
-    ctx,
-    piece`select id, user_id from sessions where id = ${sessionId}`,
+/**
+ * Gives a function that finds the live session `{id, user_id}` that an access
+ * token names, if any. Requests that arrive together share one query.
+ */
+export function sessionFinder(ctx) {
+  const sessions = new DataLoader(
+    async ids => {
+      const rows = await runStatement(
+        ctx,
+        piece`select id, user_id from sessions where id ${inList(ids)}`,
+      );
+      return ids.map(id => rows.find(row => row.id === id));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
   );
-  return session;
+  return async accessToken => {
+    const sessionId = await ctx.accessTokens.sessionIdOf(accessToken);
+    return sessionId && sessions.load(sessionId);
+  };
 }
 
 const endSessionsWhere = (ctx, ...condition) =>

@@ -1,4 +1,4 @@
-import { sessionOf } from '../accounts/sessions.js';
+import { sessionFinder } from '../accounts/sessions.js';
 import { findUser, isModerator } from '../accounts/users.js';
 import { Refusal } from '../refusal.js';
 
@@ -14,6 +14,7 @@ function tokenOf({ headers }) {
  * but a token must be good); "moderator" asks for more.
  */
 export function guardRoutes(app, ctx) {
+  const sessionOf = sessionFinder(ctx);
   app.decorateRequest('userId', null);
   app.decorateRequest('sessionId', null);
 
@@ -23,7 +24,7 @@ export function guardRoutes(app, ctx) {
     if (request.is404 || access === 'open' || (access === 'public' && !token)) {
       return;
     }
-    const session = token && (await sessionOf(ctx, token));
+    const session = token && (await sessionOf(token));
     if (!session) {
       throw new Refusal('unauthorized');
     }
