@@ -1,4 +1,5 @@
 import { foldedWords } from '../../rules/text.js';
+import { isFiller } from '../../server/places/fillers.js';
 import { keysOfWords } from '../../server/places/keys.js';
 
 // Scores are explained in docs/places.md.
@@ -48,13 +49,17 @@ function endings(name, isWellKnown) {
   const count = isWellKnown ? words.length - 1 : Number(ARTICLE.test(words[0]));
   return Array.from({ length: count }, (_, index) =>
     words.slice(index + 1).join(''),
-  ).filter(key => key.length >= SHORTEST_ENDING);
+  ).filter(key => key.length >= SHORTEST_ENDING && !isFiller(key));
 }
 
 function* townNames(town) {
   const scores = townScores(town);
   const { name, population } = town;
-  yield [keysOfName(name), scores.name, population >= MIN_POPULATION_FOR_SLIPS];
+  yield [
+    keysOfName(name),
+    scores.name,
+    town.isNearSpot || population >= MIN_POPULATION_FOR_SLIPS,
+  ];
   yield [
     endings(name, population >= MIN_POPULATION_FOR_ENDINGS),
     scores.hint,

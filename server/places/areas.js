@@ -1,16 +1,27 @@
 import { haversineKm } from '../../rules/geo.js';
+import { isFiller } from './fillers.js';
 import { prefixRange } from './keys.js';
 
 const LANDMARK_REACH_KM = 120;
 // A village is too obscure to say where another place is.
 const LANDMARK_MIN_SCORE = 85;
 const MAX_LANDMARKS = 4;
+const WIDE_KINDS = new Set(['island', 'lake']);
+// Above what one word of an island's or lake's name scores.
+const WIDE_MIN_SCORE = 100;
 const SHORTEST_PREFIX = 3;
+// Shorter keys are codes, and also words of names: "de", "la", "al".
+const SHORTEST_AREA_NAME = 4;
 const MAX_AREAS_PER_PREFIX = 60;
 
+const isNearAny = (landmarks, place) =>
+  landmarks.some(landmark => haversineKm(landmark, place) < LANDMARK_REACH_KM);
+
+const regionsIn = lists => new Set(lists.flatMap(list => JSON.parse(list)));
+
 /**
- * Reads the words after a name ("spain", "cadiz andalucia", "fuerteventura") as
- * countries, regions and well-known places. Gives a function that tells how well
+ * Reads the words beside a name ("spain", "cadiz andalucia", "fuerteventura") as
+ * countries, regions and well-known places. Each reader gives a function that tells how well
  * a place fits them, from 0 to 1, or null when the words name no such thing.
  */
 export function createAreaReader(db, names) {
@@ -27,7 +38,7 @@ export function createAreaReader(db, names) {
       exact.length === 0 && unfinished && key.length >= SHORTEST_PREFIX
         ? areas.all(...prefixRange(key))
         : exact;
-    const regions = new Set(lists.flatMap(list => JSON.parse(list)));
+    const regions = regionsIn(lists);
     const landmarks = names
       .whole(words)
       .filter(place => place.score >= LANDMARK_MIN_SCORE)
@@ -38,20 +49,37 @@ export function createAreaReader(db, names) {
     // A country's or region's border is sharp, where a landmark's reach is not.
     return place => {
       if (regions.has(place.regionId)) return 1;
-      const isNear = landmark =>
-        haversineKm(landmark, place) < LANDMARK_REACH_KM;
-      return landmarks.some(isNear) ? 0.8 : 0;
+      return isNearAny(landmarks, place) ? 0.8 : 0;
     };
   }
 
-  return function readArea(words) {
+  function readArea(words) {
     for (let end = words.length; end > 0; end -= 1) {
       const isLast = end === words.length;
       const first = readOne(words.slice(0, end), { unfinished: isLast });
       if (!first) continue;
       const rest = isLast ? null : readArea(words.slice(end));
-      return rest ? place => first(place) * rest(place) : first;
+      if (rest) return place => first(place) * rest(place);
+      if (isLast || !words.slice(0, end).every(isFiller)) return first;
     }
     return null;
-  };
+  }
+
+  /** Only what holds other places comes before a name: "spain tarifa", "kos marmari". */
+  function readLeadingArea(words) {
+    const key = words.join('');
+    const regions = regionsIn(
+      key.length < SHORTEST_AREA_NAME ? [] : areas.all(key, key),
+    );
+    const wide = names
+      .whole(words)
+      .filter(
+        ({ kind, score }) => WIDE_KINDS.has(kind) && score >= WIDE_MIN_SCORE,
+      );
+    if (regions.size === 0 && wide.length === 0) return null;
+    return place =>
+      Number(regions.has(place.regionId) || isNearAny(wide, place));
+  }
+
+  return { readArea, readLeadingArea };
 }

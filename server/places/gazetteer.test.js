@@ -82,12 +82,31 @@ const FIRST_RESULTS = {
     'Palau IT': ['palau sardegna'],
     'Paje TZ': ['paje zanzibar'],
   },
+  'a leading country, region or island': {
+    'Tarifa ES': ['spain tarifa', 'andalusien tarifa', 'spain tarfia'],
+    'Sotavento ES': ['fuerteventura sotavento'],
+    'Porto Pollo IT': ['sardinien porto pollo'],
+  },
+  'the town after an unlisted beach': {
+    'Tampa US': ['zzzz beach tampa', 'zzzz tampa florida'],
+  },
+  'the town that a water is named after': {
+    'Eckernförde DE': ['eckernfoerder bucht'],
+    'Rangsdorf DE': ['Rangsdorfer See'],
+  },
+  'a name made of common words': {
+    'Cape Coast GH': ['cape coast ghana'],
+    'Praia CV': ['praia cape verde'],
+    'Safety Bay AU': ['kitespot safety bay'],
+    'Isla Blanca MX': ['playa de isla blanca'],
+  },
   'a country or region alone': {
     'Dakhla EH': ['Morocco'],
     'Alvor PT': ['Algarve'],
   },
   'words that are no part of the name': {
     'Cumbuco BR': ['cumbuco beach', 'praia do cumbuco', 'kitesurfing cumbuco'],
+    'Quiberon FR': ['baie de quiberon'],
     'Tarifa ES': ['tarifa zzzz'],
   },
   'a slip of the thumb': {
@@ -103,6 +122,8 @@ const FIRST_RESULTS = {
     'Fuerteventura ES': ['Fuertaventura', 'Feurteventura', 'Fuertevntura'],
     'Jericoacoara BR': ['Jericoacora', 'Jerikoakoara'],
     'Hamburg DE': ['Hambrug'],
+    'Valdevaqueros ES': ['valdevaqeros tarifa'],
+    'La Ventana MX': ['la ventana mexioc'],
   },
   'a name while it is typed': {
     'Tarifa ES': ['tarif'],

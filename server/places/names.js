@@ -25,7 +25,7 @@ function countSlips(typed, key) {
 export function createNames(db) {
   const select = (score, table, where) =>
     db.prepare(`
-      SELECT ${PLACE_COLUMNS}, ${score} AS score
+      SELECT ${PLACE_COLUMNS}, ${score} AS score, kind
       FROM ${table} JOIN places ON places.id = place WHERE ${where}`);
   const byKey = select('whole', 'names', 'key = ?');
   const bySlip = select('part + ?', 'names', 'key = ?');
