@@ -1,6 +1,7 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { api } from '../service/api';
+import { firstPageOnly, queryClient } from '../service/queryClient';
 
 // An item that moved between two requests can be on both pages.
 const itemsOf = pages => {
@@ -34,6 +35,10 @@ export function usePagedList({ queryKey, path, params, persist, ...options }) {
     isRefreshing,
     async refresh() {
       setRefreshing(true);
+      if (pages?.length > 1 && onlineManager.isOnline()) {
+        // Otherwise every page scrolled through is fetched again, one after another.
+        queryClient.setQueryData(queryKey, firstPageOnly);
+      }
       await query.refetch();
       setRefreshing(false);
     },

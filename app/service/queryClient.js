@@ -19,3 +19,9 @@ export const refreshListings = () =>
   queryClient.invalidateQueries({ queryKey: ['listings'] });
 
 export const listingKey = id => ['listings', 'detail', id];
+
+/** A paged query's data cut to its first page; any other query's as it is. */
+export const firstPageOnly = data =>
+  data?.pageParams
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { storageKey } from '../context/persistedStore';
 import { currentUserId } from '../context/session';
-import { queryClient } from './queryClient';
+import { firstPageOnly, queryClient } from './queryClient';
 
 const FORMAT = 1;
 const KEPT_PER_SUBJECT = 12;
@@ -15,17 +15,12 @@ const KEPT_FOR_MS = 30 * 24 * 60 * 60_000;
 // A cache that another account wrote is thrown away unread.
 const cacheOwner = () => `${FORMAT}:${currentUserId()}`;
 
-const firstPage = data =>
-  data?.pageParams
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
-
 // What is read back shows at once and is fetched again.
 const asStale = query => ({
   ...query,
   state: {
     ...query.state,
-    data: firstPage(query.state.data),
+    data: firstPageOnly(query.state.data),
     status: 'success',
     error: null,
     fetchFailureReason: null,
