@@ -46,6 +46,8 @@ export const CASE_VIEWS = Object.keys(VIEWS);
 
 function presentCopy(report, t) {
   const copy = JSON.parse(report.copy);
+  // A dismissed report keeps no photo alive.
+  const photoKeys = report.state === 'dismissed' ? [] : copy.photoKeys;
   return {
     title: copy.title,
     text: copy.text,
@@ -54,7 +56,7 @@ function presentCopy(report, t) {
       copy.category && t(`gear.category.${copy.category}`),
       ...copy.details,
     ].filter(Boolean),
-    photoUrls: copy.photoKeys.map(key =>
+    photoUrls: photoKeys.map(key =>
       report.target_type === 'message'
         ? messagePhotoUrl(report.target_id)
         : photoUrl(key),

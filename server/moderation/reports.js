@@ -11,6 +11,8 @@ import { copyAsSeenBy, lockTarget } from './targets.js';
 
 const REPORT_LIMIT = { name: 'reports', max: 30, window: HOUR };
 
+const holderOf = reportId => `report:${reportId}`;
+
 const isAbout =
   ({ type, id }) =>
   is =>
@@ -59,7 +61,7 @@ export async function fileReport(ctx, reporterId, named, { reason, note }) {
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await holdUploads(tx, `report:${id}`, copy.photoKeys);
+    await holdUploads(tx, holderOf(id), copy.photoKeys);
     if (target.listing) {
       await hideIfOftenReported(tx, target);
     }
@@ -68,13 +70,19 @@ export async function fileReport(ctx, reporterId, named, { reason, note }) {
 
 /** Moves a target's reports out of the states in `from`, and answers whether there were any. */
 export async function settleReports(tx, target, state, from = ['open']) {
-  const { numUpdatedRows } = await tx.db
+  const settled = await tx.db
     .updateTable('reports')
     .set({ state })
     .where(isAbout(target))
     .where('state', 'in', from)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+    .returning('id')
+    .execute();
+  if (state === 'dismissed') {
+    for (const { id } of settled) {
+      await holdUploads(tx, holderOf(id), []);
+    }
+  }
+  return settled.length > 0;
 }
 
 /** What the owner of a hidden listing is told: the reasons, and never who gave them. */

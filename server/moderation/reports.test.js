@@ -155,6 +155,23 @@ test('a report keeps the text and photos that the owner then replaces', async ()
   assert.equal(await statusOf(server.visitor, 'GET', photos[0].url), 200);
 });
 
+test('a dismissed report lets go of its photos', async () => {
+  const { owner, id, path, photos } = await posted();
+  await report([riders[0]], path);
+  await decide('dismiss', 'listing', id);
+  await owner.patch(path, { photos: [await owner.upload()] });
+  server.clock.advance(8 * DAY);
+  await server.runJobs();
+  assert.equal(await statusOf(server.visitor, 'GET', photos[0].url), 404);
+
+  await report([riders[1]], path);
+  const { reports } = await caseOf('listing', id);
+  assert.deepEqual(
+    reports.map(({ copy }) => copy.photoUrls.length),
+    [1, 0],
+  );
+});
+
 test('only the recipient reports a message, which opens its photo to moderators', async () => {
   const { owner, id } = await posted();
   const [sender, stranger] = riders;
@@ -172,6 +189,9 @@ test('only the recipient reports a message, which opens its photo to moderators'
   assert.deepEqual(reports[0].copy.photoUrls, [message.photoUrl]);
   assert.equal(await statusOf(moderator, 'GET', message.photoUrl), 200);
   await assert.rejects(decide('hide', 'message', message.id), /400/);
+  await decide('dismiss', 'message', message.id);
+  assert.equal(await statusOf(moderator, 'GET', message.photoUrl), 404);
+  assert.equal(await statusOf(owner, 'GET', message.photoUrl), 200);
 });
 
 test('a suspended user is signed out and their gear vanishes until they are reinstated', async () => {
