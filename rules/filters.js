@@ -45,14 +45,6 @@ const LIMITS = {
   priceMax: whole(amount),
 };
 
-/** Everything that narrows a search, apart from its place. */
-export const FILTER_NAMES = [
-  'q',
-  ...Object.keys(CHOICES),
-  ...NAME_FILTERS,
-  ...Object.keys(LIMITS),
-];
-
 /** The filters whose values are counted. */
 export const FACETS = [...Object.keys(CHOICES), ...NAME_FILTERS, 'yearMin'];
 

@@ -4,8 +4,7 @@ import { haversineKm } from './geo.js';
 import { convert } from './money/convert.js';
 
 /** Who makes the gear today, as a key that is equal for every spelling. */
-export const makerKey = ({ brand, model }) =>
-  brandKey(currentBrand(brand, model));
+const makerKey = ({ brand, model }) => brandKey(currentBrand(brand, model));
 
 const withinBudget = (wanted, offer, rates) =>
   wanted.price === null ||

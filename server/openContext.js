@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { createAccessTokens } from './accounts/accessTokens.js';
-import { VERSION } from './config.js';
 import { connect } from './db/connect.js';
 import { settleFact } from './db/facts.js';
 import { migrate, migrationsOf, refuseNewer } from './db/migrate.js';
@@ -45,7 +44,6 @@ export async function openContext({ config, clock, log }) {
     config,
     clock,
     log,
-    version: VERSION,
     rates: await loadRates(config),
   };
   try {

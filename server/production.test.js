@@ -5,18 +5,21 @@ import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import WebSocket from 'ws';
 import { VERSION } from './config.js';
+import { signUpByMail } from './testing/client.js';
 import { freePort } from './testing/freePort.js';
+import { openMailbox, productionSettings } from './testing/mailbox.js';
 import {
   refuse,
+  startServerProcess,
+  succeed,
+} from './testing/serverProcess.js';
+import { say, socketUrl } from './testing/socket.js';
+import {
   rowsIn,
   storageFor,
-  succeed,
   withDatabase,
   withServer,
-} from './testing/fullMarket.js';
-import { openMailbox, productionSettings } from './testing/mailbox.js';
-import { signUpByMail, startServerProcess } from './testing/serverProcess.js';
-import { say, socketUrl } from './testing/socket.js';
+} from './testing/storage.js';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
 

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { afterEach, beforeEach, test } from 'node:test';
+import { signUpByMail } from './testing/client.js';
 import { createStorage } from './testing/harness.js';
 import { openMailbox, productionSettings } from './testing/mailbox.js';
-import { signUpByMail, startServerProcess } from './testing/serverProcess.js';
+import { startServerProcess } from './testing/serverProcess.js';
 import { connectSocket } from './testing/socket.js';
 
 let mailbox, storage, server, rider;

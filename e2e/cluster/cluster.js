@@ -1,22 +1,15 @@
 import pg from 'pg';
 import { startMinio } from '../../scripts/minio.js';
 import { startPostgres } from '../../scripts/postgres.js';
-import { createClient } from '../../server/testing/client.js';
+import { signUpByMail } from '../../server/testing/client.js';
 import { createStorage } from '../../server/testing/harness.js';
 import { raceFor } from '../../server/testing/locks.js';
 import {
   openMailbox,
   productionSettings,
 } from '../../server/testing/mailbox.js';
-import {
-  signUpByMail,
-  startServerProcess,
-} from '../../server/testing/serverProcess.js';
+import { startServerProcess } from '../../server/testing/serverProcess.js';
 import { until } from '../../server/testing/until.js';
-
-/** The same sign-in, talking to another server. */
-export const on = (server, { user, accessToken }) =>
-  createClient(server, { user, accessToken });
 
 /** Two production servers that share nothing but one PostgreSQL, one MinIO and one mailbox. */
 export async function startCluster(settings) {

@@ -3,8 +3,9 @@ import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { DAY, HOUR, LISTING_LIFETIME } from '../../rules/limits.js';
 import { UNREAD_MAIL_DELAY } from '../../server/chat/unreadMail.js';
+import { on } from '../../server/testing/client.js';
 import { connectSocket, say } from '../../server/testing/socket.js';
-import { on, startCluster } from './cluster.js';
+import { startCluster } from './cluster.js';
 
 const { servers, minio, mailbox, rowsOf, signUp, passTime, close } =
   await startCluster({ MAX_POSTS_PER_DAY: 5, MAX_ACTIVE_LISTINGS: 7 });

@@ -3,10 +3,10 @@ import { after, test } from 'node:test';
 import { TEXT_LENGTH } from '../../rules/limits.js';
 import { CLOSE } from '../../server/chat/link.js';
 import { fileNamesOf } from '../../server/media/photoStore.js';
-import { drawPhoto, TARIFA } from '../../server/testing/client.js';
+import { drawPhoto, on, TARIFA } from '../../server/testing/client.js';
 import { connectSocket, say } from '../../server/testing/socket.js';
 import { NOT_FOREVER, until } from '../../server/testing/until.js';
-import { on, startCluster } from './cluster.js';
+import { startCluster } from './cluster.js';
 
 const { servers, minio, signUp, close } = await startCluster();
 const [first, second] = servers;

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { UNREAD_MAIL_DELAY } from '../../server/chat/unreadMail.js';
+import { signUpByMail } from '../../server/testing/client.js';
 import {
   openMailbox,
   productionSettings,
 } from '../../server/testing/mailbox.js';
-import { signUpByMail } from '../../server/testing/serverProcess.js';
 import { say } from '../../server/testing/socket.js';
 import { until } from '../../server/testing/until.js';
 import { assertOutage, startVictim } from './victim.js';

@@ -63,8 +63,6 @@ const FIELDS = {
     .nullish(),
 };
 
-export const LISTING_FIELDS = Object.keys(FIELDS);
-
 /** The rules that span fields, as [field, broken, text key, values]. */
 function crossFieldRules(listing, now) {
   const selling = listing.type === 'sell';

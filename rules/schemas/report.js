@@ -4,13 +4,7 @@ import { id, optionalText } from './fields.js';
 
 export const REPORTS_THAT_HIDE = 3;
 export const REPORT_TARGETS = ['listing', 'user', 'message'];
-export const REPORT_REASONS = [
-  'scam',
-  'wrong_category',
-  'offensive',
-  'sold',
-  'other',
-];
+const REPORT_REASONS = ['scam', 'wrong_category', 'offensive', 'sold', 'other'];
 const ABOUT_GEAR = ['wrong_category', 'sold'];
 
 /** The reasons worth offering for this kind of target. */

@@ -1,12 +1,12 @@
 import { rename, rm } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { sqliteFileIn } from '../db/connect.js';
-import { diskStore, photoFolderIn } from '../media/diskStore.js';
+import { diskStore, flush, photoFolderIn } from '../media/diskStore.js';
 import { fileNamesOf, openPhotoStore } from '../media/photoStore.js';
 import { SetupError } from '../refusal.js';
 import { copyPhoto, refuseWithoutPhotos } from './copyPhoto.js';
 import { uploadFinder, uploadsIn, withEmbedded } from './embedded.js';
-import { flush, namesIn, photoFilesIn, withStagingFolder } from './files.js';
+import { namesIn, photoFilesIn, withStagingFolder } from './files.js';
 import { inParallel } from './inParallel.js';
 import { writeManifest } from './manifest.js';
 

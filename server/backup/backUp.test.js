@@ -15,15 +15,16 @@ import { photoFolderIn } from '../media/diskStore.js';
 import {
   answersOf,
   assertTakesWrites,
-  filesIn,
   fillMarket,
-  refuse,
+} from '../testing/fullMarket.js';
+import { refuse, succeed } from '../testing/serverProcess.js';
+import {
+  filesIn,
   rowsIn,
   storageFor,
-  succeed,
   withDatabase,
   withServer,
-} from '../testing/fullMarket.js';
+} from '../testing/storage.js';
 
 const photosIn = ({ DATA_DIR }) => filesIn(photoFolderIn(DATA_DIR));
 const photoPath = (folder, key) =>

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { batchesOf } from '../db/batches.js';
 import { SetupError } from '../refusal.js';
 
 const BATCH_SIZE = 1000;
@@ -29,16 +30,11 @@ function tablesIn(source) {
   return ordered;
 }
 
-function* batchesOf(source, table) {
-  let batch = [];
+function* rowsOf(source, table) {
   for (const row of source.prepare(`select * from "${table}"`).iterate()) {
-    if (!isSearchFact(table, row) && batch.push(row) === BATCH_SIZE) {
-      yield batch;
-      batch = [];
+    if (!isSearchFact(table, row)) {
+      yield row;
     }
-  }
-  if (batch.length > 0) {
-    yield batch;
   }
 }
 
@@ -47,7 +43,7 @@ async function copyTable(source, target, table) {
   let copied = 0;
   // What a trigger would write is among the copied rows.
   await sql`alter table ${name} disable trigger user`.execute(target);
-  for (const rows of batchesOf(source, table)) {
+  for (const rows of batchesOf(rowsOf(source, table), BATCH_SIZE)) {
     const columns = sql.join(
       Object.keys(rows[0]).map(column => sql.id(column)),
     );

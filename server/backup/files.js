@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, mkdtemp, open, readdir, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { photoFolderIn } from '../media/diskStore.js';
 
@@ -10,12 +10,6 @@ export async function checksumOf(path) {
     hash.update(bytes);
   }
   return hash.digest('hex');
-}
-
-/** Waits until a file, or a folder's list of names, is on the disk. */
-export async function flush(path) {
-  const file = await open(path);
-  await file.sync().finally(() => file.close());
 }
 
 /** The names in a folder; none if it does not exist. */

@@ -5,16 +5,14 @@ import { createServer } from 'node:http';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { diskStore, photoFolderIn } from '../media/diskStore.js';
+import { refuse, runCli, succeed } from '../testing/serverProcess.js';
 import {
   filesIn,
-  refuse,
   rowsIn,
   storageFor,
-  succeed,
   withDatabase,
   withServer,
-} from '../testing/fullMarket.js';
-import { runCli } from '../testing/serverProcess.js';
+} from '../testing/storage.js';
 
 /** Settings with which a backup reads the photos over HTTP, so that `interrupt` runs before it gets its first. */
 async function interruptedBy(t, settings, interrupt) {

@@ -4,15 +4,16 @@ import { sql } from 'kysely';
 import {
   answersOf,
   assertTakesWrites,
-  filesIn,
   fillMarket,
-  refuse,
+} from '../testing/fullMarket.js';
+import { refuse, succeed } from '../testing/serverProcess.js';
+import {
+  filesIn,
   rowsIn,
   storageFor,
-  succeed,
   withDatabase,
   withServer,
-} from '../testing/fullMarket.js';
+} from '../testing/storage.js';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
 const needsPostgres = { skip: !POSTGRES && 'needs TEST_DATABASE_URL' };

@@ -1,11 +1,11 @@
 import { copyFile, link, readFile, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { sqliteFileIn } from '../db/connect.js';
-import { photoFolderIn } from '../media/diskStore.js';
+import { flush, photoFolderIn } from '../media/diskStore.js';
 import { openPhotoStore } from '../media/photoStore.js';
 import { SetupError } from '../refusal.js';
 import { withEmbedded } from './embedded.js';
-import { flush, namesIn, withStagingFolder } from './files.js';
+import { namesIn, withStagingFolder } from './files.js';
 import { inParallel } from './inParallel.js';
 import { checkBackup, filesOfBackup } from './manifest.js';
 

@@ -3,17 +3,15 @@ import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { findMinio, startMinio } from '../../scripts/minio.js';
 import { photoFolderIn } from '../media/diskStore.js';
+import { answersOf, fillMarket } from '../testing/fullMarket.js';
+import { refuse, succeed } from '../testing/serverProcess.js';
 import {
-  answersOf,
   filesIn,
-  fillMarket,
-  refuse,
   rowsIn,
   storageFor,
-  succeed,
   withDatabase,
   withServer,
-} from '../testing/fullMarket.js';
+} from '../testing/storage.js';
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
 const needsBoth = {

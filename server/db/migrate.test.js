@@ -6,16 +6,15 @@ import { sql } from 'kysely';
 import { readConfig } from '../config.js';
 import { createServer } from '../createServer.js';
 import { createClient, TARIFA } from '../testing/client.js';
+import { refuse, succeed } from '../testing/serverProcess.js';
+import { say } from '../testing/socket.js';
 import {
   filesIn,
-  refuse,
   rowsIn,
   storageFor,
-  succeed,
   withDatabase,
   withServer,
-} from '../testing/fullMarket.js';
-import { say } from '../testing/socket.js';
+} from '../testing/storage.js';
 import { isPostgres } from './connect.js';
 import { migrate, migrationsOf } from './migrate.js';
 

@@ -4,6 +4,7 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { MINUTE } from '../../rules/limits.js';
+import { VERSION } from '../config.js';
 import { Refusal } from '../refusal.js';
 import { guardRoutes } from './access.js';
 import { answerError, answerUnreadable } from './errors.js';
@@ -67,7 +68,7 @@ export async function prepareApp(app, ctx) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Kite Gear', version: ctx.version },
+      info: { title: 'Kite Gear', version: VERSION },
       components: {
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
       },

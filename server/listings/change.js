@@ -9,8 +9,8 @@ import { lockActingUser } from '../accounts/lockUser.js';
 import { inTransaction, lockRow } from '../db/transaction.js';
 import { holdUploads } from '../media/uploads.js';
 import { found, invalid, Refusal } from '../refusal.js';
+import { postedFieldsOf } from '../search/card.js';
 import { activeLeft, checkRoomForActive } from './allowance.js';
-import { postedFieldsOf } from './presentListing.js';
 import { inState, openListing } from './visibility.js';
 import {
   attachPhotos,

@@ -1,3 +1,4 @@
+import { batchesOf } from '../db/batches.js';
 import { writeListings } from './writeListing.js';
 
 const BATCH_SIZE = 500;
@@ -25,8 +26,10 @@ export async function eraseListingsOf(tx, ownerId) {
     .select('id')
     .where('owner_id', '=', ownerId)
     .execute();
-  for (let start = 0; start < owned.length; start += BATCH_SIZE) {
-    const ids = owned.slice(start, start + BATCH_SIZE).map(row => row.id);
+  for (const ids of batchesOf(
+    owned.map(row => row.id),
+    BATCH_SIZE,
+  )) {
     await writeListings(tx, ids, {
       ...ERASED,
       title: row =>

@@ -13,8 +13,9 @@ import { fits } from '../../rules/matches.js';
 import { toEuroCents } from '../../rules/money/convert.js';
 import { cutPage, readCursor } from '../db/paging.js';
 import { idsHiddenFrom } from '../people/blocks.js';
+import { postedFieldsOf } from '../search/card.js';
 import { activeWithin } from '../search/within.js';
-import { postedFieldsOf, selectListings } from './presentListing.js';
+import { selectListings } from './presentListing.js';
 
 const BATCH_SIZE = 60;
 // Covers rounding between currencies.

@@ -2,8 +2,6 @@ import { statusAt } from '../../rules/listingStates.js';
 import { PERSON_COLUMNS } from '../accounts/presentUser.js';
 import { cardOf, distanceKmOf } from '../search/card.js';
 
-export { postedFieldsOf } from '../search/card.js';
-
 /** Starts a query for the rows that `presentListing` takes. */
 export const selectListings = ({ db }) =>
   db

@@ -3,9 +3,10 @@ import { dirname, join } from 'node:path';
 
 export const photoFolderIn = dataDir => join(dataDir, 'photos');
 
-async function syncFolder(path) {
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+/** Waits until a file, or a folder's list of names, is on the disk. */
+export async function flush(path) {
+  const file = await open(path);
+  await file.sync().finally(() => file.close());
 }
 
 export function diskStore(dataDir) {
@@ -16,9 +17,9 @@ export function diskStore(dataDir) {
       const madeFolder = await mkdir(dirname(path), { recursive: true });
       // The photo and its name are on the disk before the upload is acknowledged.
       await writeFile(path, bytes, { flush: true });
-      await syncFolder(dirname(path));
+      await flush(dirname(path));
       if (madeFolder) {
-        await Promise.all([photoFolderIn(dataDir), dataDir].map(syncFolder));
+        await Promise.all([photoFolderIn(dataDir), dataDir].map(flush));
       }
     },
     get: name =>

@@ -1,4 +1,4 @@
-import { lockActingUser } from '../accounts/lockUser.js';
+import { lockBothUsers } from '../accounts/lockUser.js';
 import { lockRow } from '../db/transaction.js';
 import { openListing } from '../listings/visibility.js';
 import { found } from '../refusal.js';
@@ -68,13 +68,7 @@ export async function lockTarget(tx, { type, id }, actorId) {
   const { table, authorColumn } = KINDS[type];
   const row = found(await findRow(tx, table, id));
   const authorId = row[authorColumn];
-  if (actorId < authorId) {
-    await lockActingUser(tx, actorId);
-  }
-  const author = await lockRow(tx, 'users', authorId);
-  if (actorId >= authorId) {
-    await lockActingUser(tx, actorId);
-  }
+  const author = await lockBothUsers(tx, actorId, authorId);
   const listing = type === 'listing' ? await lockRow(tx, table, id) : null;
   return { type, id, row, authorId, author, listing };
 }

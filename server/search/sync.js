@@ -1,4 +1,5 @@
 import { PERSON_COLUMNS } from '../accounts/presentUser.js';
+import { batchesOf } from '../db/batches.js';
 import { isPostgres } from '../db/connect.js';
 import { readFact, settleFact, writeFact } from '../db/facts.js';
 import {
@@ -16,12 +17,6 @@ import { shiftTotals } from './totals.js';
 
 const BATCH_SIZE = 500;
 const BUILT_FROM = 'searchBuiltFrom';
-
-function* batchesOf(items, size) {
-  for (let start = 0; start < items.length; start += size) {
-    yield items.slice(start, start + size);
-  }
-}
 
 /** The rows of those of some listings that search shows. */
 async function shownOf(tx, ids) {

@@ -132,14 +132,19 @@ export function photoForm(bytes) {
   return form;
 }
 
-/** A client signed in to a local-mode server, past the first-run step. */
-export async function signUp(
+/** The same sign-in, talking to another server. */
+export const on = (server, { user, accessToken }) =>
+  createClient(server, { user, accessToken });
+
+/** A client past the first-run step. `codeFor` gives the sign-in code of an address. */
+async function signUpWith(
   server,
+  codeFor,
   { email = `${randomUUID()}@test.example`, ...profile } = {},
 ) {
   const session = await createClient(server).post('/auth/code/verify', {
     email,
-    code: '000000',
+    code: await codeFor(email),
   });
   const client = createClient(server, { ...session, email });
   client.user = await client.patch('/me', {
@@ -147,4 +152,17 @@ export async function signUp(
     ...profile,
   });
   return client;
+}
+
+/** A client signed in to a local-mode server. */
+export const signUp = (server, profile) =>
+  signUpWith(server, () => '000000', profile);
+
+/** A client signed in to a production-mode server with the code that `mailbox` got. */
+export function signUpByMail(server, mailbox, profile) {
+  async function askForCode(email) {
+    await createClient(server).post('/auth/code/request', { email });
+    return mailbox.codeFor(email);
+  }
+  return signUpWith(server, askForCode, profile);
 }

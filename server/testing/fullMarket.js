@@ -1,93 +1,12 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
 import { HOUR } from '../../rules/limits.js';
 import { userOfIdentity } from '../accounts/socialIdentities.js';
-import { connect } from '../db/connect.js';
 import { spend } from '../db/rateLimit.js';
-import { runCli } from './serverProcess.js';
-import { createClient, drawPhoto, TARIFA } from './client.js';
-import { createStorage, startServer } from './harness.js';
+import { drawPhoto, on, TARIFA } from './client.js';
 import { buildScene } from './scene.js';
 import { say } from './socket.js';
 
-export const AWKWARD_TEXT = `Größe 9 m² 🪁 "quoted" it's \\ null\n{1,2}`;
-
-/** Empty storage that goes when the test ends: embedded, or on the PostgreSQL at `postgresUrl`. */
-export async function storageFor(t, postgresUrl = null) {
-  const storage = await createStorage(postgresUrl);
-  t.after(() => storage.remove());
-  return { DATABASE_URL: '', ...storage.settings };
-}
-
-/** Runs `work` on a server whose clock stands at `time`, so that no job changes what is compared. */
-export async function withServer(settings, time, work) {
-  const server = await startServer({
-    PUBLIC_URL: 'https://gear.example',
-    ...settings,
-  });
-  server.clock.hold();
-  server.clock.advance(time - server.clock.now());
-  try {
-    return await work(server);
-  } finally {
-    await server.close();
-  }
-}
-
-/** Runs `work` on the database that these settings name, without migrating it. */
-export async function withDatabase({ DATABASE_URL, DATA_DIR }, work) {
-  const db = connect({ databaseUrl: DATABASE_URL, dataDir: DATA_DIR }, console);
-  return work(db).finally(() => db.destroy());
-}
-
-/** Every row by table, in an order that is the same on both databases. Search is left out. */
-export async function rowsIn(db) {
-  const text = row => JSON.stringify(Object.entries(row).sort());
-  const tables = {};
-  for (const { name } of await db.introspection.getTables()) {
-    if (!name.startsWith('search_')) {
-      const rows = await db.selectFrom(name).selectAll().execute();
-      tables[name] = rows
-        .filter(
-          row => name !== 'installation' || !row.name.startsWith('search'),
-        )
-        .sort((one, other) => (text(one) < text(other) ? -1 : 1));
-    }
-  }
-  return tables;
-}
-
-/** The bytes of every file under a folder, by path. */
-export async function filesIn(folder) {
-  const files = {};
-  for (const entry of await readdir(folder, {
-    recursive: true,
-    withFileTypes: true,
-  })) {
-    if (entry.isFile()) {
-      const path = join(entry.parentPath, entry.name);
-      files[relative(folder, path)] = await readFile(path);
-    }
-  }
-  return files;
-}
-
-/** Runs a command that must succeed, and returns what it printed. */
-export async function succeed(args, settings) {
-  const { code, output } = await runCli(args, settings).ended;
-  assert.equal(code, 0, output);
-  return output;
-}
-
-/** Runs a command that must fail with this message and no stack. */
-export async function refuse(args, settings, message) {
-  const { code, output } = await runCli(args, settings).ended;
-  assert.match(output, message);
-  assert.doesNotMatch(output, /^\s+at /m);
-  assert.equal(code, 1);
-  return output;
-}
+const AWKWARD_TEXT = `Größe 9 m² 🪁 "quoted" it's \\ null\n{1,2}`;
 
 /** Puts a row into every table of a local-mode server. Returns the scene, and the `time` at its end. */
 export async function fillMarket(server) {
@@ -131,12 +50,9 @@ export async function fillMarket(server) {
 }
 
 /** The market's people, still signed in, as clients of another server. */
-export const peopleOn = (server, { people }) =>
+const peopleOn = (server, { people }) =>
   Object.fromEntries(
-    Object.entries(people).map(([role, { accessToken, user }]) => [
-      role,
-      createClient(server, { accessToken, user }),
-    ]),
+    Object.entries(people).map(([role, client]) => [role, on(server, client)]),
   );
 
 /** What a server tells the market's people, photo bytes included. */

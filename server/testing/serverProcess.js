@@ -1,5 +1,5 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createClient } from './client.js';
@@ -28,6 +28,22 @@ export function runCli(args, env, nodeArgs = []) {
     output: run.output,
   }));
   return run;
+}
+
+/** Runs a command that must succeed, and returns what it printed. */
+export async function succeed(args, settings) {
+  const { code, output } = await runCli(args, settings).ended;
+  assert.equal(code, 0, output);
+  return output;
+}
+
+/** Runs a command that must fail with this message and no stack. */
+export async function refuse(args, settings, message) {
+  const { code, output } = await runCli(args, settings).ended;
+  assert.match(output, message);
+  assert.doesNotMatch(output, /^\s+at /m);
+  assert.equal(code, 1);
+  return output;
 }
 
 /**
@@ -81,24 +97,4 @@ export async function startServerProcess(
   server.visitor = createClient(server);
   await server.start();
   return server;
-}
-
-/** A client signed in to a production-mode server with the code that `mailbox` got. */
-export async function signUpByMail(
-  server,
-  mailbox,
-  { email = `${randomUUID()}@test.example`, ...profile } = {},
-) {
-  const visitor = createClient(server);
-  await visitor.post('/auth/code/request', { email });
-  const session = await visitor.post('/auth/code/verify', {
-    email,
-    code: mailbox.codeFor(email),
-  });
-  const client = createClient(server, { ...session, email });
-  client.user = await client.patch('/me', {
-    displayName: session.user.displayName ?? 'Test Rider',
-    ...profile,
-  });
-  return client;
 }
