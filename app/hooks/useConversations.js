@@ -17,7 +17,7 @@ import { usePagedList } from './usePagedList';
 
 /** A paged list of the `inboxRows` that pass one of its `filters`. `total` counts all that are loaded. */
 export function useInbox(userId, filter) {
-  // No event tells of a sale or a block, so coming back to the tab asks again.
+  // No event tells of a block or a deleted account, so coming back to the tab asks again.
   useFocusEffect(
     useCallback(() => {
       queryClient.invalidateQueries(

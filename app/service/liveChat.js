@@ -3,7 +3,7 @@ import { resetChatStore, useChatStore } from '../context/chat';
 import { onAccountChange } from '../context/session';
 import { rememberConversation } from './conversations';
 import { openOutbox } from './outbox';
-import { queryClient } from './queryClient';
+import { listingKey, queryClient } from './queryClient';
 import { keepSocket } from './socket';
 import { chatKey, hasGap, threadKey, withMessages } from './threads';
 
@@ -32,7 +32,7 @@ function acceptMessage(userId, message) {
     key,
     known => known && withMessages(known, [message]),
   );
-  // The other's message often comes with news of the listing: sold, or a new price.
+  // No event tells of a listing that expired or was hidden, so the other's message is a cue to ask.
   if (!thread || hasGap(thread) || message.senderId !== userId) {
     refresh(key);
   }
@@ -69,6 +69,9 @@ export function startLiveChat(userId, onIncoming) {
         }
       } else if (event === 'unread:update') {
         acceptUnread(userId, data);
+      } else if (event === 'listing:update') {
+        ['inbox', 'thread'].forEach(part => refresh(chatKey(userId, part)));
+        refresh(listingKey(data.listingId));
       } else if (event === 'matches:new') {
         refresh(['listings', 'matches']);
       }

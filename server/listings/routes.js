@@ -9,6 +9,7 @@ import {
   listingChangeSchema,
   listingSchema,
 } from '../../rules/schemas/listing.js';
+import { announceListingChange } from '../chat/listingNews.js';
 import { isoTime } from '../db/values.js';
 import { activeLeft, dailyAllowance } from './allowance.js';
 import { changeListing, renewAll } from './change.js';
@@ -63,6 +64,7 @@ export default async function listingRoutes(app, { ctx }) {
     },
     async ({ userId, params, body }) => {
       await changeListing(ctx, userId, params.id, body);
+      await announceListingChange(ctx, userId, params.id);
       return presentOwn(params.id, userId);
     },
   );
@@ -72,6 +74,7 @@ export default async function listingRoutes(app, { ctx }) {
     { schema: { summary: 'Delete a listing', params: idParams } },
     async ({ userId, params }) => {
       await changeListing(ctx, userId, params.id, { status: 'deleted' });
+      await announceListingChange(ctx, userId, params.id);
       return presentOwn(params.id, userId);
     },
   );
