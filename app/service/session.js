@@ -6,13 +6,17 @@ import { send } from './http';
 const FORMAT = 1;
 
 let tokens = null;
-let refreshing = null;
+// By user id, so that one account never waits for another's token.
+const refreshing = new Map();
 
 export const accessToken = () => tokens?.accessToken ?? null;
 
 async function storedTokens(userId) {
-  const stored = JSON.parse((await readSecret()) ?? 'null');
-  return stored?.userId === userId ? stored : null;
+  // Whatever cannot be used costs no more than signing in again.
+  const stored = await readSecret()
+    .then(JSON.parse)
+    .catch(() => null);
+  return stored?.version === FORMAT && stored.userId === userId ? stored : null;
 }
 
 function keepTokens(userId, reply) {
@@ -81,8 +85,12 @@ async function refresh() {
 
 /** Renews the access token. Callers that ask at the same time share one request. */
 export function freshAccessToken() {
-  refreshing ??= refresh().finally(() => {
-    refreshing = null;
-  });
-  return refreshing;
+  const userId = tokens?.userId;
+  if (!refreshing.has(userId)) {
+    refreshing.set(
+      userId,
+      refresh().finally(() => refreshing.delete(userId)),
+    );
+  }
+  return refreshing.get(userId);
 }

@@ -52,6 +52,7 @@ const loadServices = () =>
     ...require('./startUp'),
     ...require('./queryClient'),
     ...require('../context/session'),
+    ...require('../device/keychain'),
   }));
 
 async function withExpiredToken() {
@@ -99,4 +100,29 @@ test("one account's request is never repeated as the next account", async () => 
   startSession(next);
   await expect(change).rejects.toMatchObject({ code: 'unauthorized' });
   expect(await next.get('/me')).toMatchObject({ displayName: 'Next' });
+});
+
+test.each([
+  ['of a newer release', text => text.replace('"version":1', '"version":2')],
+  ['that is damaged', text => text.slice(0, -9)],
+])('a stored sign-in %s counts as none', async (_, alter) => {
+  const { startSession, readSecret, writeSecret } = loadServices();
+  await startSession(await server.signUp());
+  await writeSecret(alter(await readSecret()));
+
+  const restarted = loadServices();
+  await restarted.restoreDevice();
+  expect(restarted.currentUserId()).toBeNull();
+  expect(restarted.accessToken()).toBeNull();
+});
+
+test("one account's renewed token is never given to the next account", async () => {
+  const { freshAccessToken, startSession, accessToken } =
+    await withExpiredToken();
+  const next = await server.signUp();
+  const lastAccounts = freshAccessToken();
+  await startSession(next);
+  const renewed = await freshAccessToken();
+  expect(renewed).toBe(accessToken());
+  await lastAccounts;
 });
