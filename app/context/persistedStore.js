@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { warnNotStored } from './toasts';
 
 const stores = [];
 
@@ -13,13 +14,25 @@ export const accountKey = (userId, name) =>
 /** Leaves what a newer release wrote as it is, and keeps this release's data beside it. */
 function storageFor(version) {
   let suffix = '';
+  let hasWarned = false;
   return {
     async getItem(key) {
       const text = await AsyncStorage.getItem(key);
       suffix = JSON.parse(text)?.version > version ? `:v${version}` : '';
       return suffix ? AsyncStorage.getItem(key + suffix) : text;
     },
-    setItem: (key, text) => AsyncStorage.setItem(key + suffix, text),
+    async setItem(key, text) {
+      try {
+        await AsyncStorage.setItem(key + suffix, text);
+        hasWarned = false;
+      } catch {
+        // Once, not at every keystroke.
+        if (!hasWarned) {
+          warnNotStored();
+        }
+        hasWarned = true;
+      }
+    },
     removeItem: key => AsyncStorage.removeItem(key + suffix),
   };
 }
@@ -44,6 +57,18 @@ export function persistedStore(
   );
   stores.push(store);
   return store;
+}
+
+/** Gives `storeOf(userId)`: a persisted store for each account, read when first asked for. */
+export function accountStores(name, initializer) {
+  const byUser = new Map();
+  return userId => {
+    if (!byUser.has(userId)) {
+      const options = { name: accountKey(userId, name), skipHydration: false };
+      byUser.set(userId, persistedStore(name, initializer, options));
+    }
+    return byUser.get(userId);
+  };
 }
 
 export const hydrateStores = () =>

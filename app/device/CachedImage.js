@@ -19,3 +19,6 @@ export function CachedImage({
     />
   );
 }
+
+/** Among the cached photos are those of private messages. */
+export const clearImageCache = () => FastImage.clearDiskCache();

@@ -55,4 +55,7 @@ export function CachedImage({
   );
 }
 
+// A page cannot empty the browser's cache.
+export const clearImageCache = async () => {};
+
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

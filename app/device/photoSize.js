@@ -1,4 +1,4 @@
-export const MAX_EDGE = 2048;
+const MAX_EDGE = 2048;
 export const MAX_BYTES = 5_000_000;
 export const JPEG_QUALITY = 0.82;
 

@@ -5,6 +5,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { v4 as uuid } from 'uuid';
 import { deviceError } from './deviceError';
+import { keepEach } from './keepEach';
 import { JPEG_QUALITY, MAX_BYTES, storedSize } from './photoSize';
 
 const FOLDER = 'photos';
@@ -70,13 +71,19 @@ async function toJpeg(asset) {
   return { base64, size };
 }
 
-async function keep({ base64, size }) {
+async function keep(asset) {
+  const { base64, size } = await toJpeg(asset);
   const path = `${FOLDER}/${uuid()}.jpg`;
-  await files.writeFile(absolute(path), base64, 'base64');
+  try {
+    await files.mkdir(absolute(FOLDER));
+    await files.writeFile(absolute(path), base64, 'base64');
+  } catch (error) {
+    throw deviceError('no_room', error);
+  }
   return { path, ...size };
 }
 
-/** Lets the user choose photos, and keeps a small JPEG of each on the phone. */
+/** Lets the user choose photos, and keeps a small JPEG of each on the phone. Gives `{photos, leftOut}`. */
 export async function pickPhotos({ source, limit = 1 }) {
   const {
     assets = [],
@@ -86,14 +93,8 @@ export async function pickPhotos({ source, limit = 1 }) {
   if (errorCode) {
     throw deviceError(PICKER_ERRORS[errorCode] ?? 'unreadable', errorMessage);
   }
-  // One at a time, as each takes some 50 MB to decode. Pickers before
-  // Android 13 ignore the limit.
-  const jpegs = [];
-  for (const asset of assets.slice(0, limit)) {
-    jpegs.push(await toJpeg(asset));
-  }
-  await files.mkdir(absolute(FOLDER));
-  return Promise.all(jpegs.map(keep));
+  // Pickers before Android 13 ignore the limit.
+  return keepEach(assets.slice(0, limit), keep);
 }
 
 export const photoUri = async path => `file://${absolute(path)}`;

@@ -9,7 +9,8 @@ import { appendPhoto, deletePhoto, photoUri, pickPhotos } from './photos';
 
 beforeEach(phone.reset);
 
-const fromLibrary = (limit = 8) => pickPhotos({ source: 'library', limit });
+const fromLibrary = async (limit = 8) =>
+  (await pickPhotos({ source: 'library', limit })).photos;
 const inspect = async path =>
   sharp(fileURLToPath(await photoUri(path))).metadata();
 
@@ -56,7 +57,7 @@ test.each(['denied', 'unavailable'])(
 
 test('a deleted photo cannot be sent, and can be deleted again', async () => {
   phone.queuePickedPhotos(1);
-  const [{ path }] = await pickPhotos({ source: 'camera' });
+  const [{ path }] = (await pickPhotos({ source: 'camera' })).photos;
   await deletePhoto(path);
   await deletePhoto(path);
   await expect(appendPhoto(new FormData(), 'file', path)).rejects.toMatchObject(

@@ -1,6 +1,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import { v4 as uuid } from 'uuid';
 import { deviceError } from './deviceError';
+import { keepEach } from './keepEach';
 import { JPEG_QUALITY, MAX_BYTES, storedSize } from './photoSize';
 
 // Larger files are not photos, and decoding one can end the tab.
@@ -55,19 +56,17 @@ async function toJpeg(file) {
   return { blob, size };
 }
 
-async function keep({ blob, size }) {
+async function keep(file) {
+  const { blob, size } = await toJpeg(file);
   const path = `photos/${uuid()}.jpg`;
-  await set(path, blob, store);
+  await set(path, blob, store).catch(error =>
+    Promise.reject(deviceError('no_room', error)),
+  );
   return { path, ...size };
 }
 
-export async function pickPhotos({ source, limit = 1 }) {
-  const jpegs = [];
-  for (const file of await chooseFiles(source, limit)) {
-    jpegs.push(await toJpeg(file));
-  }
-  return Promise.all(jpegs.map(keep));
-}
+export const pickPhotos = async ({ source, limit = 1 }) =>
+  keepEach(await chooseFiles(source, limit), keep);
 
 export async function photoUri(path) {
   const blob = await get(path, store);

@@ -5,17 +5,13 @@ import { draftProblems, hasContent } from '../../rules/draftValues';
 import { i18n } from '../config/i18n';
 import { draftById, setDraftEntry } from '../context/drafts';
 import { discardDraft, saveDraft } from '../service/drafts';
+import { asFormErrors } from '../utils/forms';
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 function resolver(values) {
-  const problems = Object.entries(draftProblems(values, i18n.t, Date.now));
-  return {
-    values: problems.length > 0 ? {} : values,
-    errors: Object.fromEntries(
-      problems.map(([name, message]) => [name, { type: 'rule', message }]),
-    ),
-  };
+  const errors = asFormErrors(draftProblems(values, i18n.t, Date.now));
+  return { values: Object.keys(errors).length > 0 ? {} : values, errors };
 }
 
 /**

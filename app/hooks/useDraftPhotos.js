@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { unsentPaths } from '../../rules/draftValues';
 import { draftById, useDraftStore } from '../context/drafts';
-import { photoUri } from '../device/photos';
 import { uploadDraftPhoto } from '../service/draftPhotos';
-import { absoluteUrl } from '../service/http';
 import { useOnline } from './useOnline';
 
 // A failure shows on the photo's thumbnail.
@@ -37,15 +35,4 @@ export function useDraftUploads(id) {
     stateOf: ({ key, path }) =>
       key || keys?.[path] ? { isUp: true } : { ...transfers[path] },
   };
-}
-
-/** Where to draw a draft's photo from, be it on the device or on the server. */
-export function useDraftPhotoUri({ path, thumbUrl }) {
-  const [uri, setUri] = useState();
-  useEffect(() => {
-    if (path) {
-      photoUri(path).then(setUri);
-    }
-  }, [path]);
-  return path ? uri : absoluteUrl(thumbUrl);
 }

@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { photoUri } from '../device/photos';
+import { warnNotStored } from '../context/toasts';
 import { currentOutbox } from '../service/liveChat';
 
 const outbox = {
@@ -8,19 +7,8 @@ const outbox = {
       ...content,
       conversation: { other, listing, lastSeq },
     }),
-  retry: entry => currentOutbox().retry(entry),
-  discard: entry => currentOutbox().discard(entry),
+  retry: entry => currentOutbox().retry(entry).catch(warnNotStored),
+  discard: entry => currentOutbox().discard(entry).catch(warnNotStored),
 };
 
 export const useOutbox = () => outbox;
-
-/** The address of a photo that is still on the device. */
-export function useQueuedPhotoUri(path) {
-  const [uri, setUri] = useState();
-  useEffect(() => {
-    if (path) {
-      photoUri(path).then(setUri);
-    }
-  }, [path]);
-  return uri;
-}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { convert } from '../../rules/money/convert';
 import { recentSearchesOf } from '../context/recentSearches';
@@ -34,7 +34,8 @@ export function useRecentSearches() {
 
 /** Keeps the running search among the recent ones, with its filters as they change. */
 export function useRememberSearch(search) {
-  const { remember } = useOwnStore();
+  // Not run again when the account changes, or its search would pass to the next one.
+  const remember = useEffectEvent(useOwnStore().remember);
   const { currency } = useFormat();
   const { radius } = useActivePlace().area;
   useEffect(() => {
@@ -48,5 +49,5 @@ export function useRememberSearch(search) {
         at: new Date().toISOString(),
       });
     }
-  }, [search, radius, currency, remember]);
+  }, [search, radius, currency]);
 }

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { shareLink } from '../device/share';
 import { absoluteUrl } from '../service/http';
+import { track } from '../service/usage';
 import { useConfig } from './useConfig';
 import { useToast } from './useToast';
-import { useTrack } from './useTrack';
 
 export function useShare() {
   const { t } = useTranslation();
   const { publicUrl = '' } = useConfig();
   const toast = useToast();
-  const track = useTrack();
 
   async function share(title, path) {
     try {

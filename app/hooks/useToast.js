@@ -1,18 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
-import { useToastStore } from '../context/toasts';
-
-let count = 0;
-
-const show = tone => text => {
-  count += 1;
-  useToastStore.setState({ toast: { id: count, tone, text } });
-  AccessibilityInfo.announceForAccessibility(text);
-};
-
-const toast = {
-  success: show('success'),
-  info: show('info'),
-  error: show('error'),
-};
+import { toast } from '../context/toasts';
 
 export const useToast = () => toast;

@@ -14,6 +14,7 @@ import { localPaths } from '../../rules/draftValues';
 import { draftById, setDraftEntry, useDraftStore } from '../context/drafts';
 import { accountKey } from '../context/persistedStore';
 import { deletePhoto } from '../device/photos';
+import { readRecords } from './records';
 
 const FORMAT = 1;
 
@@ -39,16 +40,8 @@ async function store(change) {
 }
 
 async function readDrafts(ownerId) {
-  const keys = await AsyncStorage.getAllKeys();
-  const records = await Promise.allSettled(
-    keys
-      .filter(key => key.startsWith(recordKey(ownerId)))
-      .map(key => AsyncStorage.getItem(key).then(JSON.parse)),
-  );
-  // What cannot be read stays on the device, and hides none of the others.
-  return records
-    .map(record => record.value)
-    .filter(draft => draft?.version === FORMAT);
+  const records = await readRecords(recordKey(ownerId));
+  return records.filter(draft => draft.version === FORMAT);
 }
 
 /** Reads an account's drafts into the store. Returns the way to put them away. */

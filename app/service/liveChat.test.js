@@ -152,7 +152,7 @@ test('a queue stored in format 1 opens whole, and goes before what is added to i
   phone.setOnline(false);
   const first = await startDevice(buyer);
   phone.queuePickedPhotos(1);
-  const [{ path }] = await first.app.pickPhotos({ source: 'library' });
+  const [{ path }] = (await first.app.pickPhotos({ source: 'library' })).photos;
   first.quit();
   const queue = {
     '7c1f6a52-0d0e-4f7b-9a44-2f3a8d1c0001': `{"version":1,"entry":{"text":"Noch zu haben?","conversationId":"${id}","clientId":"7c1f6a52-0d0e-4f7b-9a44-2f3a8d1c0001","queuedAt":1767690000000}}`,
@@ -180,6 +180,17 @@ test('a queue stored in format 1 opens whole, and goes before what is added to i
     { photoUrl: expect.any(String) },
     { text: 'New' },
   ]);
+});
+
+test('a damaged record holds up no other message', async () => {
+  phone.setOnline(false);
+  const first = await startDevice(buyer);
+  await first.send('Whole');
+  first.quit();
+  await AsyncStorage.setItem(`kitegear:account:${buyer.id}:outbox:x`, '{"ver');
+  phone.setOnline(true);
+  await startDevice(buyer);
+  await waitFor(async () => expect(textsOf(await stored())).toEqual(['Whole']));
 });
 
 test('messages to a pending conversation join the existing one, in order', async () => {
@@ -236,10 +247,12 @@ test('a photo keeps its place between texts, and one that is gone fails alone', 
   phone.setOnline(false);
   const device = await startDevice(buyer);
   phone.queuePickedPhotos(2);
-  const [photo, lost] = await device.app.pickPhotos({
-    source: 'library',
-    limit: 2,
-  });
+  const [photo, lost] = (
+    await device.app.pickPhotos({
+      source: 'library',
+      limit: 2,
+    })
+  ).photos;
   await device.app.deletePhoto(lost.path);
   for (const content of [
     { text: 'A' },
@@ -264,7 +277,7 @@ test('a photo keeps its place between texts, and one that is gone fails alone', 
 test('a photo whose upload the server has dropped is uploaded again', async () => {
   const device = await startDevice(buyer);
   phone.queuePickedPhotos(1);
-  const [photo] = await device.app.pickPhotos({ source: 'library' });
+  const [photo] = (await device.app.pickPhotos({ source: 'library' })).photos;
   await device.app.currentOutbox().add(id, { photo, photoKey: 'dropped' });
   await allSent(device);
   expect(await stored()).toMatchObject([{ photoUrl: expect.any(String) }]);
@@ -274,7 +287,7 @@ test('a deleted account leaves no queued message or photo on the phone', async (
   phone.setOnline(false);
   const { app, quit } = await startDevice(buyer);
   phone.queuePickedPhotos(1);
-  const [photo] = await app.pickPhotos({ source: 'library' });
+  const [photo] = (await app.pickPhotos({ source: 'library' })).photos;
   await app.currentOutbox().add(id, { photo });
   quit();
   await app.discardOutboxOf(buyer.id);

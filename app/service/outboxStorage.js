@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountKey } from '../context/persistedStore';
 import { deletePhoto } from '../device/photos';
+import { readRecords } from './records';
 
 // An entry of format 1 is also one of format 2, which added pending ids and `conversation`.
 const FORMAT = 2;
@@ -10,13 +11,8 @@ export function outboxStorage(userId) {
   const prefix = accountKey(userId, 'outbox:');
   return {
     async readAll() {
-      const keys = await AsyncStorage.getAllKeys();
-      const texts = await AsyncStorage.getMany(
-        keys.filter(key => key.startsWith(prefix)),
-      );
-      return Object.values(texts)
-        .map(text => JSON.parse(text))
-        .filter(stored => stored?.version <= FORMAT)
+      return (await readRecords(prefix))
+        .filter(stored => stored.version <= FORMAT)
         .map(stored => stored.entry)
         .sort((a, b) => a.queuedAt - b.queuedAt);
     },

@@ -1,16 +1,15 @@
 import { KM_PER_MILE } from '../../rules/geo';
+import { DAY, HOUR, MINUTE } from '../../rules/limits';
 import { convert } from '../../rules/money/convert';
 import { minorDigits } from '../../rules/money/currencies';
 import { formatPrice } from '../../rules/money/formatPrice';
 
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
 const AGES = [
   ['years', 365 * DAY],
   ['months', 30 * DAY],
   ['weeks', 7 * DAY],
   ['days', DAY],
-  ['hours', 60 * MINUTE],
+  ['hours', HOUR],
   ['minutes', MINUTE],
 ];
 

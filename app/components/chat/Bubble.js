@@ -4,7 +4,8 @@ import { Pressable, View } from 'react-native';
 import { CachedImage } from '../../device/CachedImage';
 import { useFormat } from '../../hooks/useFormat';
 import { absoluteUrl } from '../../hooks/useMediaUrl';
-import { useOutbox, useQueuedPhotoUri } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/useOutbox';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { Button, Icon, Text, Touchable } from '../shared';
 import useStyles from './Bubble.styles';
 import { reasonOf } from './labels';
@@ -20,7 +21,7 @@ function BubblePhoto({ message, headers, onView, onLongPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { photo, photoUrl, photoWidth, photoHeight } = message;
-  const queuedUri = useQueuedPhotoUri(photo?.path);
+  const queuedUri = usePhotoUri(photo);
   const source = photo
     ? { uri: queuedUri }
     : { uri: absoluteUrl(photoUrl), headers };

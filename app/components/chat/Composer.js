@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { fieldProblems } from '../../../rules/problems';
@@ -28,6 +28,8 @@ export default function Composer({ userId, conversation, opener, onSent }) {
   const [problem, setProblem] = useState(null);
   const [choosing, setChoosing] = useState(false);
   const [photo, setPhoto] = useState(null);
+  // The chip stays until its message is stored, which is time for a second tap.
+  const hasOpened = useRef(false);
   const picker = usePhotoPicker({
     onPicked: ([picked]) => afterModalCloses(() => setPhoto(picked)),
   });
@@ -48,6 +50,14 @@ export default function Composer({ userId, conversation, opener, onSent }) {
     tap();
     onSent();
     return true;
+  }
+
+  async function sendOpener() {
+    if (!hasOpened.current) {
+      hasOpened.current = true;
+      await send({ text: t(`chat.opener.${opener}`) });
+      hasOpened.current = false;
+    }
   }
 
   async function sendTyped() {
@@ -71,7 +81,7 @@ export default function Composer({ userId, conversation, opener, onSent }) {
           <Chip
             icon="flash-outline"
             label={t(`chat.opener.${opener}`)}
-            onPress={() => send({ text: t(`chat.opener.${opener}`) })}
+            onPress={sendOpener}
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CachedImage } from '../../device/CachedImage';
 import { deletePhoto } from '../../device/photos';
-import { useQueuedPhotoUri } from '../../hooks/useOutbox';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { BottomSheet, Button } from '../shared';
 import useStyles from './Composer.styles';
 
@@ -9,7 +9,7 @@ import useStyles from './Composer.styles';
 export default function PhotoPreview({ photo, onSend, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const uri = useQueuedPhotoUri(photo.path);
+  const uri = usePhotoUri(photo);
 
   async function finish(isWanted) {
     onClose();

@@ -80,6 +80,22 @@ test('check 6: a first message gives the seller a conversation about that listin
   ]);
 });
 
+test('a double tap on the first message sends it once', async () => {
+  await launchApp({ user: ben, link: `/l/${listing.id}` });
+  await press('Message');
+  const opener = await screen.findByRole('button', {
+    name: 'Still available?',
+  });
+  fireEvent.press(opener);
+  fireEvent.press(opener);
+  await send('And the bar?');
+  await waitFor(async () =>
+    expect((await ana.get('/conversations')).items).toMatchObject([
+      { lastMessagePreview: 'And the bar?', lastSeq: 2 },
+    ]),
+  );
+});
+
 test('check 7: an own listing has no Message button', async () => {
   await launchApp({ user: ana, link: `/l/${listing.id}` });
   await screen.findByRole('button', { name: 'Mark sold' });
@@ -193,14 +209,17 @@ test('a photo is shown before it is sent, and a denied camera is explained', asy
   expect((await ben.call('GET', photoUrl)).status).toBe(200);
 });
 
-test('a sale shows in the open thread with the next message, and asks for a rating', async () => {
+test('a sale shows in the open thread at once, and asks for a rating', async () => {
   const id = await bensQuestion();
   await openThread(ben);
+  // Once this has arrived, the socket is open and nothing else is being fetched.
+  await say(server, ana, id, 'It is yours');
+  await screen.findByText('It is yours');
+  await waitFor(async () => expect(await unreadOf(ben)).toBe(0));
   await ana.patch(`/listings/${listing.id}`, {
     status: 'sold',
     buyerId: ben.id,
   });
-  await say(server, ana, id, 'It is yours');
   await screen.findByRole('button', { name: 'Rate' });
   expect(screen.getByText('Sold')).toBeOnTheScreen();
 });

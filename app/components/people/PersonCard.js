@@ -1,14 +1,14 @@
 import { View } from 'react-native';
+import { useNarrowScreen } from '../../hooks/useNarrowScreen';
 import { useOpenProfile } from '../../hooks/usePeople';
 import { Avatar, Text, Touchable } from '../shared';
 import useStyles from './PersonCard.styles';
-import { useCramped } from './useCramped';
 
 /** A card that opens a profile. `children` are the lines under the name; `action` stands at the right, or below where room is short. */
 export default function PersonCard({ user, action, footer, children }) {
   const styles = useStyles();
   const open = useOpenProfile();
-  const isCramped = useCramped();
+  const isCramped = useNarrowScreen();
   return (
     <View testID="person-card" style={styles.card}>
       <View style={isCramped ? styles.stacked : styles.top}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDraftStore } from '../../context/drafts';
 import { CachedImage } from '../../device/CachedImage';
-import { useDraftPhotoUri } from '../../hooks/useDraftPhotos';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { formParamsOf } from '../../hooks/useDrafts';
 import { useFormat } from '../../hooks/useFormat';
 import { Icon, IconButton, ListingThumb, Text } from '../shared';
@@ -14,7 +14,7 @@ import { useSendingText } from './useSendingText';
 
 function Cover({ photo }) {
   const styles = useStyles();
-  return <CachedImage uri={useDraftPhotoUri(photo)} style={styles.thumb} />;
+  return <CachedImage uri={usePhotoUri(photo)} style={styles.thumb} />;
 }
 
 /** Where a draft stands, as [icon, colour, text]. */

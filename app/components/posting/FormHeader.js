@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDraftStore } from '../../context/drafts';
 import { useToast } from '../../hooks/useToast';
 import { Header, IconButton, OfflineBanner } from '../shared';
 import { useDiscardDraft } from './useDiscardDraft';
@@ -9,9 +10,12 @@ export default function FormHeader({ draft, isEdit, isPublishing }) {
   const navigation = useNavigation();
   const toast = useToast();
   const discard = useDiscardDraft();
+  const storageFailed = useDraftStore(state => state.storageFailed);
 
   function close() {
-    if (draft?.state === 'editing') {
+    if (draft && storageFailed) {
+      toast.error(t('post.form.notStored'));
+    } else if (draft?.state === 'editing') {
       toast.info(t('post.toast.draftSaved'));
     }
     navigation.goBack();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CachedImage } from '../../device/CachedImage';
-import { useDraftPhotoUri } from '../../hooks/useDraftPhotos';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { Badge, Icon, Text, Touchable } from '../shared';
 import useStyles from './PhotoField.styles';
 
@@ -18,7 +18,7 @@ export default function PhotoTile({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const uri = useDraftPhotoUri(photo);
+  const uri = usePhotoUri(photo);
   const isCover = number === 1;
   const isWaiting = !isUp && !error && progress === undefined;
   const percent = Math.round(progress * 100);

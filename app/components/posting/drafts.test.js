@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import {
   act,
   fireEvent,
@@ -144,6 +145,37 @@ test('a draft outlives a restart, is hidden from other accounts, and takes its p
   await press('Discard');
   await screen.findByRole('radio', { name: 'Drafts' });
   await waitFor(() => expect(keptPhotos()).toEqual([]));
+});
+
+test('a photo that is ready only after Publish does not take the draft out of the queue', async () => {
+  act(() => phone.setOnline(false));
+  await fillForm();
+  const release = phone.holdPicker();
+  phone.queuePickedPhotos(1);
+  await press('Choose photos');
+  await publishOffline();
+  await waitFor(() =>
+    expect(
+      screen.queryByLabelText('Title', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  const unlink = jest.spyOn(fs, 'unlink');
+  release();
+  await waitFor(() => expect(unlink).toHaveBeenCalled());
+  unlink.mockRestore();
+  act(() => phone.setOnline(true));
+  await screen.findByText(POSTED);
+  await waitFor(() => expect(keptPhotos()).toEqual([]));
+});
+
+test('closing the form does not call a draft saved that the phone refused', async () => {
+  await press('Post');
+  phone.fillStorage();
+  await type('Title', 'Core XR7');
+  await screen.findByText(/cannot store your draft/);
+  await press('Close');
+  const toast = within(await screen.findByTestId('toast'));
+  await toast.findByText(/cannot store your draft/);
 });
 
 test('a form that was emptied again leaves no draft', async () => {

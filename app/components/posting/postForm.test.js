@@ -132,6 +132,16 @@ test('a file that is no picture is named as the cause', async () => {
   await screen.findByText(/cannot be read as a photo/);
 });
 
+test('a file that is no picture does not cost the photos picked with it', async () => {
+  await press('Post');
+  phone.queuePickedPhotos(1);
+  phone.queuePickedPhotos(1, { format: 'broken' });
+  phone.queuePickedPhotos(1);
+  await press('Choose photos');
+  await screen.findByRole('button', { name: 'Remove photo 2' });
+  await screen.findByText(/^1 file was left out/);
+});
+
 test('chips finish the title and add its size', async () => {
   await press('Post');
   await type('Title', 'stri');

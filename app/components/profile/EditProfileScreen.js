@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../rules/limits';
+import { currentUserId } from '../../context/session';
 import { useAvatarUpload } from '../../hooks/useAvatarUpload';
 import { useMe, useUpdateMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -38,12 +39,15 @@ function useAskBeforeLeaving(hasChanges) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(hasChanges, async ({ data }) => {
-    const agreed = await confirm({
-      title: t('people.edit.discardTitle'),
-      confirmLabel: t('people.edit.discard'),
-      cancelLabel: t('people.edit.keep'),
-      danger: true,
-    });
+    // Once the sign-in has ended, there is no form to stay on.
+    const agreed =
+      !currentUserId() ||
+      (await confirm({
+        title: t('people.edit.discardTitle'),
+        confirmLabel: t('people.edit.discard'),
+        cancelLabel: t('people.edit.keep'),
+        danger: true,
+      }));
     if (agreed) {
       navigation.dispatch(data.action);
     }

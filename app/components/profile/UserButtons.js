@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsBlocked } from '../../hooks/useBlocks';
 import { useContact } from '../../hooks/useContact';
 import { useMe } from '../../hooks/useMe';
+import { useNarrowScreen } from '../../hooks/useNarrowScreen';
 import MessageButton from '../chat/MessageButton';
 import BlockedNotice from '../people/BlockedNotice';
 import FollowButton from '../people/FollowButton';
-import { useCramped } from '../people/useCramped';
 import { Button, IconButton } from '../shared';
 import useStyles from './profile.styles';
 
@@ -33,7 +33,7 @@ export default function UserButtons({ user }) {
   const { call, visit } = useContact();
   const isBlocked = useIsBlocked(user);
   // The website is also under About.
-  const hasRoomForWebsite = !useCramped() || !user.phone;
+  const hasRoomForWebsite = !useNarrowScreen() || !user.phone;
   if (me?.id === user.id) {
     return <EditProfileButton />;
   }

@@ -15,7 +15,7 @@ export { default as GearIcon } from './GearIcon';
 export { default as Header } from './Header';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
-export { default as ListingCard, ListingCardSkeleton } from './ListingCard';
+export { default as ListingCard } from './ListingCard';
 export { default as ListingGrid } from './ListingGrid';
 export { default as ListingThumb } from './ListingThumb';
 export { default as Overlay } from './Overlay';

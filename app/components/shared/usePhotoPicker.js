@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pickPhotos } from '../../device/photos';
+import { deletePhoto, pickPhotos } from '../../device/photos';
 import {
   canOpenSystemSettings,
   openSystemSettings,
@@ -9,13 +9,13 @@ import Banner from './Banner';
 
 const ICONS = { camera: 'camera-outline', library: 'images-outline' };
 
-function PickProblem({ source, code = 'unreadable' }) {
+function PickProblem({ source, code = 'unreadable', count }) {
   const { t } = useTranslation();
   const denied = code === 'denied';
   return (
     <Banner
       tone="warning"
-      text={t(denied ? `picker.denied.${source}` : `picker.${code}`)}
+      text={t(denied ? `picker.denied.${source}` : `picker.${code}`, { count })}
       action={
         denied &&
         canOpenSystemSettings && {
@@ -36,16 +36,31 @@ export function usePhotoPicker({ limit = 1, onPicked }) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(null);
   const [failure, setFailure] = useState(null);
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   async function pick(source) {
     setFailure(null);
     setPicking(source);
-    const photos = await pickPhotos({ source, limit }).catch(({ code }) => {
-      setFailure({ source, code });
-      return [];
-    });
+    const { photos, leftOut } = await pickPhotos({ source, limit }).catch(
+      ({ code }) => {
+        setFailure({ source, code });
+        return { photos: [] };
+      },
+    );
     setPicking(null);
-    if (photos.length > 0) {
+    if (leftOut > 0) {
+      setFailure({ code: 'leftOut', count: leftOut });
+    }
+    if (!isOpen.current) {
+      // Shrinking takes seconds, in which a form may be published or its account leave.
+      await Promise.allSettled(photos.map(({ path }) => deletePhoto(path)));
+    } else if (photos.length > 0) {
       onPicked(photos);
     }
   }

@@ -9,7 +9,15 @@ import { installSystem } from './system';
 
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { state } = require('./state');
-  state.storage ??= require('@react-native-async-storage/async-storage/jest');
+  if (!state.storage) {
+    state.storage = require('@react-native-async-storage/async-storage/jest');
+    const storage = state.storage.default;
+    const write = storage.setItem.bind(storage);
+    storage.setItem = (key, text) =>
+      state.storageFull
+        ? Promise.reject(new Error('The disk is full'))
+        : write(key, text);
+  }
   return state.storage;
 });
 jest.mock(
@@ -54,6 +62,9 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 
 Object.assign(globalThis, networkGlobals);
 installSystem();
+require('react-native').NativeModules.FastImageView = {
+  clearDiskCache: jest.fn(async () => {}),
+};
 
 // A dropdown opens only once it knows where it is.
 nativeMethods.measureInWindow.mockImplementation(report =>

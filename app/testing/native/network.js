@@ -5,8 +5,8 @@ import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import NodeWebSocket from 'ws';
 import { state } from './state';
 
-/** For tests that upload with fetch: the global one is React Native's. */
-export const NodeFormData = (state.NodeFormData ??= globalThis.FormData);
+// Kept before React Native's replaces the global one.
+const NodeFormData = (state.NodeFormData ??= globalThis.FormData);
 
 async function toNodeBody(body) {
   if (!body?.getParts) {

@@ -38,19 +38,27 @@ export const phone = {
     Object.assign(state, { locale: languageTag, metric });
   },
 
-  /** What the next picker returns. With nothing queued, the user cancels. */
+  /** Adds to what the next picker returns. With nothing queued, the user cancels. */
   queuePickedPhotos(count, look = {}) {
-    state.pickedPhotos = Array(count).fill({
-      width: 800,
-      height: 600,
-      format: 'jpeg',
-      ...look,
-    });
+    const photo = { width: 800, height: 600, format: 'jpeg', ...look };
+    state.pickedPhotos.push(...Array(count).fill(photo));
+  },
+
+  /** Keeps the picker from answering. Gives the way to let it. */
+  holdPicker() {
+    let release;
+    state.pickerHeld = new Promise(resolve => (release = resolve));
+    return release;
   },
 
   /** What Google or Apple hand over or throw next. With null, the user cancels. */
   setSocialToken(token) {
     state.socialToken = token;
+  },
+
+  /** From now on the phone refuses to store anything. */
+  fillStorage() {
+    state.storageFull = true;
   },
 
   sharedLinks: () => state.shared,

@@ -32,6 +32,7 @@ async function takePhoto({ width, height, format }, index) {
 }
 
 async function pick() {
+  await state.pickerHeld;
   const assets = await Promise.all(state.pickedPhotos.splice(0).map(takePhoto));
   return assets.length ? { assets } : { didCancel: true };
 }

@@ -14,6 +14,8 @@ export default {
   offlineNote: 'Du siehst den zuletzt geladenen Stand.',
   noConnection: 'Keine Verbindung',
   notLoaded: 'Das Laden hat nicht geklappt',
+  notStored:
+    'Dein Gerät konnte die Änderung nicht speichern. Schaffe etwas Platz.',
   failure: {
     offline:
       'Kite Gear ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',

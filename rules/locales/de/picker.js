@@ -11,5 +11,10 @@ export default {
   unavailable:
     'Dieses Gerät hat keine nutzbare Kamera. Wähle ein vorhandenes Foto.',
   unreadable: 'Diese Datei lässt sich nicht als Foto lesen. Wähle eine andere.',
+  leftOut_one:
+    '{{count}} Datei fehlt: Sie ließ sich nicht als Foto hinzufügen.',
+  leftOut_other:
+    '{{count}} Dateien fehlen: Sie ließen sich nicht als Fotos hinzufügen.',
+  no_room: 'Dein Gerät kann das Foto nicht speichern. Schaffe etwas Platz.',
   too_large: 'Dieses Foto ist zu groß. Wähle ein anderes.',
 };

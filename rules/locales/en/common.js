@@ -14,6 +14,7 @@ export default {
   offlineNote: 'You see what was loaded last.',
   noConnection: 'No connection',
   notLoaded: 'That did not load',
+  notStored: 'This device could not store your change. Free some space.',
   failure: {
     offline:
       'Kite Gear cannot be reached. Check your connection and try again.',
