@@ -49,16 +49,21 @@ function sqliteDialect(dataDir) {
   });
 }
 
+/** The settings of every connection to PostgreSQL. */
+export const postgresOptions = connectionString => ({
+  connectionString,
+  connectionTimeoutMillis: 5000,
+  // To one who only waits, nothing but probes shows that the host is gone.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+});
+
 function postgresDialect(connectionString, log) {
   // Ids, times and counts all fit a JavaScript number.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    connectionTimeoutMillis: 5000,
-  });
+  const pool = new pg.Pool({ ...postgresOptions(connectionString), types });
   // A connection that breaks while in use also fails its query, which reports it.
   pool.on('connect', client => client.on('error', () => {}));
   pool.on('error', error =>

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { postgresOptions } from '../db/connect.js';
 
 const CHANNEL = 'kitegear';
 // NOTIFY takes under 8000 bytes, and a message can be longer.
 const PIECE_LENGTH = 7000;
 const RECONNECT_DELAY = 500;
-// A listener never writes, so only probes show that its host is gone. The system's default is two hours.
-const PROBE_AFTER = 10_000;
 
 /** PostgreSQL delivers one transaction's pieces together and in order, at its commit. */
 export async function notifyPostgres(db, topic, detail) {
@@ -31,12 +30,7 @@ export async function listenToPostgres(connectionString, hub, log) {
 
   async function listen() {
     let pieces = '';
-    client = new pg.Client({
-      connectionString,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: PROBE_AFTER,
-      connectionTimeoutMillis: 5000,
-    });
+    client = new pg.Client(postgresOptions(connectionString));
     client.on('error', error =>
       log.warn({ err: error }, 'the event channel broke'),
     );
