@@ -66,6 +66,7 @@ const PAGES = [
   ['GET /app', OPEN],
   ['GET /app/{screen}', OPEN],
   ['GET /app/assets/{asset}', OPEN],
+  ['GET /app/serviceWorker.js', OPEN],
   ['GET /page.css', OPEN],
   ['GET /health', OPEN],
   ['GET /config', OPEN],

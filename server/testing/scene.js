@@ -119,5 +119,6 @@ export const fillIn = (value, { names }) =>
 export async function writeWebApp(folder) {
   await mkdir(join(folder, 'assets'), { recursive: true });
   await writeFile(join(folder, 'index.html'), '<!doctype html>');
+  await writeFile(join(folder, 'serviceWorker.js'), '// The worker');
   await writeFile(join(folder, 'assets/app.js'), '// The app');
 }
