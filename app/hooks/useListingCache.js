@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { listingKey, queryClient } from '../service/queryClient';
 
-export { listingKey, refreshListings } from '../service/queryClient';
-
 /** Gives `open(listing)`, which shows the listing at once from what its card knew. */
 export function useOpenListing() {
   const navigation = useNavigation();
