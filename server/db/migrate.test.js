@@ -125,6 +125,26 @@ test(
   },
 );
 
+test('a photo is let go if only deleted listings and dismissed reports held it', async t => {
+  for (const [status, state, isHeld] of [
+    ['deleted', 'dismissed', false],
+    ['deleted', 'open', true],
+    ['sold', 'dismissed', true],
+  ]) {
+    await withDatabase(await storageFor(t, POSTGRES), async db => {
+      await fillAt009(db);
+      await db.updateTable('listings').set({ status }).execute();
+      await db.updateTable('reports').set({ state }).execute();
+      await migrate(db);
+      const { uploads, upload_holders: holders } = await rowsIn(db);
+      assert.deepEqual(
+        [uploads[0].loose_since === null, holders.length > 0],
+        [isHeld, isHeld],
+      );
+    });
+  }
+});
+
 test('a database of a newer release is refused and left untouched', async t => {
   const settings = await storageFor(t, POSTGRES);
   await withServer(settings, Date.now(), async server => {
