@@ -54,15 +54,6 @@ export function brandKey(text) {
   return modelKey(canonicalBrand(text));
 }
 
-/** The catalogue's name for any spelling of a brand's model; an unknown model stays as typed. */
-export function canonicalModel(brand, text) {
-  const key = modelKey(text);
-  const known = MODELS_BY_BRAND.get(currentBrand(brand, text))?.find(
-    entry => entry.key === key,
-  );
-  return known?.model ?? tidy(text);
-}
-
 /** Who makes a model today: Duotone for a North Rebel, but North for a North Orbit. */
 export function currentBrand(brand, model) {
   const name = canonicalBrand(brand);
