@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { snapToGrid } from '../../rules/geo';
 import { useLocationStore } from '../context/location';
@@ -76,3 +76,7 @@ export function useNamePoint({ exact } = {}) {
     return { ...(nearest ?? { unnamed: true }), ...point };
   };
 }
+
+/** `useNamePoint` as a mutation, whose `variables` are the last pin. */
+export const useNamePin = options =>
+  useMutation({ mutationFn: useNamePoint(options) });

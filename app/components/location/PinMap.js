@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { MapView } from '../../device/MapView';
-import { useNamePoint } from '../../hooks/usePlaceSearch';
+import { useNamePin } from '../../hooks/usePlaceSearch';
 import { Button, Header, Screen, Text } from '../shared';
 import useStyles from './PinMap.styles';
 import { whereabouts } from './PlaceRow';
@@ -17,7 +16,7 @@ export default function PinMap({ start, exact, radius, onChoose, onBack }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isDark } = useTheme();
-  const naming = useMutation({ mutationFn: useNamePoint({ exact }) });
+  const naming = useNamePin({ exact });
   const { variables: pin, data: place } = naming;
   const isNamed = Boolean(place) && !place.unnamed;
   const markers = useMemo(() => {
