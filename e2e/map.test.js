@@ -15,6 +15,7 @@ const CUMBUCO = { name: 'Cumbuco', lat: -3.63, lng: -38.73 };
 const TAVEUNI = { name: 'Taveuni', lat: -16.8, lng: 179.95 };
 const LEUCATE = { name: 'Leucate', lat: 42.91, lng: 3.03 };
 const PAJE = { name: 'Paje', lat: -6.27, lng: 39.53 };
+const MUI_NE = { name: 'Mui Ne', lat: 10.93, lng: 108.28 };
 
 const button = (scope, name) =>
   scope.getByRole('button', { name, exact: true });
@@ -172,4 +173,17 @@ test('a school and a shop at one address open as a list that leads to them', asy
   await button(mapOf(page), '2 schools and shops').click();
   await page.getByTestId('map-base').filter({ hasText: 'Lagoon Shop' }).click();
   await page.getByRole('heading', { name: 'Lagoon Shop' }).waitFor();
+});
+
+test('on a small phone, the card of a pin low on the map opens above it', async () => {
+  await publishMany(1, { name: 'South', ...travel(MUI_NE, 25, 180) });
+  const page = await app.open({
+    place: MUI_NE,
+    path: 'map',
+    viewport: { width: 320, height: 568 },
+  });
+  const pin = button(page, 'Kite, €600');
+  await pin.click();
+  const card = await page.getByTestId('map-listing').boundingBox();
+  assert.ok(card.y + card.height < (await pin.boundingBox()).y);
 });

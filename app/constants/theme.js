@@ -82,7 +82,8 @@ const measures = {
     header: 56,
     tabBar: 60,
     postButton: 62,
-    content: 720,
+    // An 11-inch tablet held upright is filled from edge to edge.
+    content: 840,
   },
   type: {
     display: font(26, 32, '700'),

@@ -32,3 +32,12 @@ html {
 #root:empty {
   background: url('../assets/icon.svg') center / 96px no-repeat;
 }
+
+/* The toast library insets and rounds its card only on phones. */
+[data-testid='toast'] {
+  padding-inline: 12px;
+}
+
+[data-testid='toast'] div {
+  border-radius: 12px;
+}

@@ -38,6 +38,7 @@ export default function SubjectSheet({ userId, onChoose, onClose }) {
             key={listing.id}
             left={<ListingThumb listing={listing} size={34} />}
             title={listing.title}
+            titleLines={2}
             subtitle={
               listing.price ? (
                 <Price listing={listing} variant="label" />

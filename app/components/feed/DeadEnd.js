@@ -25,7 +25,7 @@ const widerRadii = (byRadius, radius) =>
 
 const BROAD_FILTERS = ['category', 'type', 'sort'];
 
-/** Stands where a search found nothing, and offers the ways on. `children` come first. */
+/** Stands where a search found nothing, and offers the ways on. `children` follow the wider radii. */
 export default function DeadEnd({ filters, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -64,8 +64,6 @@ export default function DeadEnd({ filters, children }) {
           : t(`${texts}.anywhere`)
       }
     >
-      {children}
-      {isLoading && <LoadingState />}
       {wider.map((km, index) => (
         <Button
           key={km}
@@ -77,6 +75,8 @@ export default function DeadEnd({ filters, children }) {
           onPress={() => setRadius(km)}
         />
       ))}
+      {children}
+      {isLoading && <LoadingState />}
       {places.length > 0 && (
         <RowGroup title={t('feed.empty.nearest')}>
           {places.map(other => (

@@ -18,6 +18,11 @@ import { useGroups, useMarkers } from './useMarkers';
 import { useSearchedArea } from './useSearchedArea';
 
 const WORLD = { lat: 25, lng: 0, radiusKm: 9000 };
+// The mini card, the gap under it and half a pin.
+const CARD_ROOM = 160;
+
+const shareBelow = ({ lat }, { south, north }) =>
+  (lat - south) / (north - south);
 
 export default function MapArea({ layer, onLayerChange }) {
   const styles = useStyles();
@@ -39,6 +44,7 @@ export default function MapArea({ layer, onLayerChange }) {
     !area.hasMoved;
   const [chosen, setChosen] = useState(null);
   const [listed, setListed] = useState(null);
+  const [height, setHeight] = useState(0);
 
   const home = place
     ? { lat: place.lat, lng: place.lng, radiusKm: radius }
@@ -48,6 +54,12 @@ export default function MapArea({ layer, onLayerChange }) {
   const chosenPin =
     chosen?.layer === layer &&
     groups.find(group => group.key === chosen.id)?.pins[0];
+  const cardOnTop =
+    chosenPin &&
+    shareBelow(chosenPin, view) < Math.min(0.5, CARD_ROOM / height);
+  const card = chosenPin && (
+    <MiniCard layer={layer} pin={chosenPin} onClose={() => setChosen(null)} />
+  );
 
   const moveAndSearch = useCallback(
     camera => {
@@ -81,7 +93,10 @@ export default function MapArea({ layer, onLayerChange }) {
   return (
     <View style={[styles.area, { marginBottom }]}>
       <MapControls layer={layer} onLayerChange={onLayerChange} />
-      <View style={styles.area}>
+      <View
+        style={styles.area}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
         <MapView
           ref={map}
           initialCenter={home}
@@ -96,8 +111,9 @@ export default function MapArea({ layer, onLayerChange }) {
           zoomOutLabel={t('browse.map.zoomOut')}
           style={styles.area}
         />
-        {area.hasMoved && (
-          <View style={styles.top}>
+        <View style={styles.top}>
+          {cardOnTop && card}
+          {area.hasMoved && (
             <Button
               compact
               icon="refresh"
@@ -105,8 +121,8 @@ export default function MapArea({ layer, onLayerChange }) {
               onPress={area.searchHere}
               style={styles.searchArea}
             />
-          </View>
-        )}
+          )}
+        </View>
         <View style={styles.bottom}>
           {place && !chosenPin && (
             <IconButton
@@ -121,13 +137,8 @@ export default function MapArea({ layer, onLayerChange }) {
           {isEmpty && (
             <NearestGearButton center={view.center} onMove={moveAndSearch} />
           )}
-          {chosenPin ? (
-            <MiniCard
-              layer={layer}
-              pin={chosenPin}
-              onClose={() => setChosen(null)}
-            />
-          ) : (
+          {!cardOnTop && card}
+          {!chosenPin && (
             <MapStatus
               layer={layer}
               query={query}

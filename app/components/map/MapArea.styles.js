@@ -28,7 +28,7 @@ export default themedStyles(({ colors, radius, shadow, size, space }) => {
       justifyContent: 'space-between',
       paddingHorizontal: space.md,
     },
-    top: { ...overlay, top: space.md },
+    top: { ...overlay, top: space.md, gap: space.sm },
     bottom: { ...overlay, bottom: space.xxl, gap: space.sm },
     searchArea: { borderRadius: radius.round, ...shadow.floating },
     centred: { alignSelf: 'center' },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
 import { Banner, Icon, Spinner, Text, Touchable } from '../shared';
 import { groupText } from './groupText';
 import useStyles from './MapArea.styles';
@@ -9,6 +10,7 @@ export default function MapStatus({ layer, query, hasMoved, onList }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { data, error, isPlaceholderData, refetch } = query;
+  const online = useOnline();
 
   if (error && !data) {
     return (
@@ -22,9 +24,11 @@ export default function MapStatus({ layer, query, hasMoved, onList }) {
   }
   if (!data || isPlaceholderData) {
     return (
-      <View style={styles.status}>
-        <Spinner />
-      </View>
+      online && (
+        <View style={styles.status}>
+          <Spinner />
+        </View>
+      )
     );
   }
   if (hasMoved) {

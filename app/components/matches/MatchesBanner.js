@@ -14,7 +14,6 @@ export default function MatchesBanner() {
     <RowGroup>
       <Row
         icon="sparkles"
-        tint="wanted"
         title={count > 0 ? t('matches.fresh', { count }) : t('matches.title')}
         subtitle={t('matches.about')}
         onPress={() => navigation.navigate('Matches')}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useNarrowScreen } from '../../hooks/useNarrowScreen';
 import { useOpenProfile } from '../../hooks/usePeople';
 import { Avatar, Text, Touchable } from '../shared';
-import useStyles from './PersonCard.styles';
+import useStyles, { AVATAR_SIZE } from './PersonCard.styles';
 
 /** A card that opens a profile. `children` are the lines under the name; `action` stands at the right, or below where room is short. */
 export default function PersonCard({ user, action, footer, children }) {
@@ -16,7 +16,7 @@ export default function PersonCard({ user, action, footer, children }) {
           onPress={() => open(user)}
           style={[styles.person, !isCramped && styles.grows]}
         >
-          <Avatar user={user} size={48} />
+          <Avatar user={user} size={AVATAR_SIZE} />
           <View style={styles.grows}>
             <Text weight="700" numberOfLines={2}>
               {user.displayName}

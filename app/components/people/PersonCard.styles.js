@@ -1,5 +1,7 @@
 import { themedStyles } from '../../context/theme';
 
+export const AVATAR_SIZE = 48;
+
 export default themedStyles(({ colors, radius, shadow, space }) => ({
   card: {
     gap: space.sm,
@@ -10,7 +12,8 @@ export default themedStyles(({ colors, radius, shadow, space }) => ({
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { gap: space.xs },
-  below: { alignSelf: 'flex-end' },
+  // In line with the name, past the avatar.
+  below: { alignSelf: 'flex-start', marginLeft: AVATAR_SIZE + space.md },
   person: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useOwnListings, useOwnSummary } from '../../hooks/useOwnListings';
 import { useStartPost } from '../../hooks/useStartPost';
@@ -39,29 +38,27 @@ export default function MyListings({ header }) {
   const top = (
     <>
       {header}
-      <View style={styles.column}>
-        <ChipRow wrap style={styles.tabs}>
-          {tabs.map(name => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`post.mine.tab.${name}`)}
-              count={counts[name] || undefined}
-              selected={name === tab}
-              onPress={() => setTab(name)}
-            />
-          ))}
-        </ChipRow>
-        {!showsDrafts && (
-          <UnsentNotice drafts={drafts} onShow={() => setTab('draft')} />
-        )}
-        {counts.expired > 0 && ['active', 'expired'].includes(tab) && (
-          <RenewAll count={counts.expired} />
-        )}
-        {tab === 'hidden' && (
-          <Banner text={t('post.mine.hiddenText')} style={styles.notice} />
-        )}
-      </View>
+      <ChipRow wrap style={styles.tabs}>
+        {tabs.map(name => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`post.mine.tab.${name}`)}
+            count={counts[name] || undefined}
+            selected={name === tab}
+            onPress={() => setTab(name)}
+          />
+        ))}
+      </ChipRow>
+      {!showsDrafts && (
+        <UnsentNotice drafts={drafts} onShow={() => setTab('draft')} />
+      )}
+      {counts.expired > 0 && ['active', 'expired'].includes(tab) && (
+        <RenewAll count={counts.expired} />
+      )}
+      {tab === 'hidden' && (
+        <Banner text={t('post.mine.hiddenText')} style={styles.notice} />
+      )}
     </>
   );
 

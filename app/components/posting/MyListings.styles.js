@@ -2,8 +2,7 @@ import { themedStyles } from '../../context/theme';
 
 export const THUMB_SIZE = 72;
 
-export default themedStyles(({ colors, radius, shadow, size, space }) => ({
-  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
+export default themedStyles(({ colors, radius, shadow, space }) => ({
   tabs: { paddingHorizontal: space.md, paddingVertical: space.xs },
   notice: { marginHorizontal: space.md, marginBottom: space.sm },
   row: {

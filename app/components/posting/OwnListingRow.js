@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenListing } from '../../hooks/useListingCache';
+import { sizeText } from '../../utils/gearText';
 import { Badge, IconButton, ListingThumb, Price, Text } from '../shared';
 import useStyles, { THUMB_SIZE } from './MyListings.styles';
 import OwnRow from './OwnRow';
@@ -15,7 +16,7 @@ export default function OwnListingRow({ listing, onActions }) {
   const open = useOpenListing();
   const { title, status, type, saveCount, expiresAt } = listing;
   const note = [
-    listing.size,
+    sizeText(listing),
     status === 'active'
       ? t('post.mine.until', { date: format.date(expiresAt) })
       : t('post.mine.posted', { when: format.timeAgo(listing.publishedAt) }),

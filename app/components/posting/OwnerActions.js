@@ -32,9 +32,11 @@ export default function OwnerActions({ listing }) {
     <>
       {listing.status === 'active' && (
         <View style={styles.term}>
-          <Text variant="small">
-            {t('post.mine.until', { date: format.date(listing.expiresAt) })}
-          </Text>
+          {!(isFresh && isNarrow) && (
+            <Text variant="small">
+              {t('post.mine.until', { date: format.date(listing.expiresAt) })}
+            </Text>
+          )}
           {isFresh && (
             <Button
               compact

@@ -1,12 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CURRENCIES, minorDigits } from '../../../rules/money/currencies';
+import { minorDigits } from '../../../rules/money/currencies';
 import { readPrice } from '../../../rules/money/readPrice';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { usePlaceCurrency } from '../../hooks/usePlaceCurrency';
-import { Banner, Select, TextField, ToggleRow } from '../shared';
+import { Banner, CurrencySelect, TextField, ToggleRow } from '../shared';
 import useStyles from './PostForm.styles';
 
 // With every decimal, so that "1.250" is seen to be thousands.
@@ -37,13 +37,6 @@ export default function PriceFields({
   const currency = values.currency ?? local ?? format.currency;
   const { minor } = readPrice(values.price, currency);
   const selling = values.type === 'sell';
-  const options = useMemo(
-    () =>
-      [...new Set([local, format.currency, 'EUR', 'USD', ...CURRENCIES])]
-        .filter(Boolean)
-        .map(code => ({ value: code, label: code })),
-    [local, format.currency],
-  );
 
   const echo =
     minor > 0 &&
@@ -69,10 +62,9 @@ export default function PriceFields({
           }
           style={sideBySide && styles.main}
         />
-        <Select
-          search
+        <CurrencySelect
           label={t('post.form.currency')}
-          options={options}
+          local={local}
           value={currency}
           error={errors.currency}
           onChange={code => {

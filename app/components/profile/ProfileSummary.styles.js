@@ -6,13 +6,7 @@ export default themedStyles(({ colors, size, space }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.content,
-    gap: 10,
-    padding: 14,
-  },
+  column: { gap: 10, padding: space.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: space.xxs },
   link: {

@@ -1,14 +1,8 @@
 import { themedStyles } from '../../context/theme';
 
 // What the screens of this folder lay out alike.
-export default themedStyles(({ size, space }) => ({
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.content,
-    gap: 10,
-    paddingHorizontal: space.md,
-  },
+export default themedStyles(({ space }) => ({
+  column: { gap: 10, paddingHorizontal: space.md },
   sections: { paddingTop: space.sm, paddingBottom: space.xs },
   spaced: { paddingTop: space.sm },
   chips: { paddingBottom: space.xs },

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CURRENCIES } from '../../../rules/money/currencies';
 import { useSettingsStore } from '../../context/settings';
 import { useFormat } from '../../hooks/useFormat';
-import { Field, RowGroup, Segmented, Select } from '../shared';
+import { CurrencySelect, Field, RowGroup, Segmented } from '../shared';
 import useStyles from './DisplaySettings.styles';
-
-const CURRENCY_OPTIONS = CURRENCIES.map(code => ({ value: code, label: code }));
 
 function Choice({ name, values }) {
   const { t } = useTranslation();
@@ -36,11 +33,9 @@ export default function DisplaySettings() {
       <View style={styles.fields}>
         <Choice name="units" values={['km', 'mi']} />
         <Choice name="appearance" values={['system', 'light', 'dark']} />
-        <Select
-          search
+        <CurrencySelect
           label={t('settings.currency.label')}
           hint={t('settings.currency.hint')}
-          options={CURRENCY_OPTIONS}
           value={useFormat().currency}
           onChange={currency => update({ currency })}
         />

@@ -5,6 +5,7 @@ import { MODE_ICONS } from '../../constants/icons';
 import { COMPACT_FONT_SCALE } from '../../constants/theme';
 import { useActivePlace } from '../../hooks/useActivePlace';
 import { useFormat } from '../../hooks/useFormat';
+import { useNarrowScreen } from '../../hooks/useNarrowScreen';
 import Icon from './Icon';
 import useStyles from './PlacePill.styles';
 import Text from './Text';
@@ -25,6 +26,7 @@ export default function PlacePill() {
   const navigation = useNavigation();
   const format = useFormat();
   const { mode, place, radius } = useActivePlace();
+  const isNarrow = useNarrowScreen();
   const name = place?.name ?? t('common.worldwide');
   const reach = place ? `\u00A0· ${format.radius(radius)}` : '';
   return (
@@ -34,7 +36,9 @@ export default function PlacePill() {
       style={styles.target}
     >
       <View style={styles.pill}>
-        <Icon name={MODE_ICONS[mode] ?? 'earth'} size={14} color="onFill" />
+        {!isNarrow && (
+          <Icon name={MODE_ICONS[mode] ?? 'earth'} size={14} color="onFill" />
+        )}
         <View style={styles.words}>
           <Text {...LINE} style={styles.name}>
             {name}

@@ -43,6 +43,7 @@ export function Row({
   tint = 'accent',
   left,
   title,
+  titleLines,
   subtitle,
   value,
   right,
@@ -64,7 +65,11 @@ export function Row({
         </View>
       )}
       <View style={styles.texts}>
-        <Text weight="500" color={danger ? 'danger' : 'text'}>
+        <Text
+          numberOfLines={titleLines}
+          weight="500"
+          color={danger ? 'danger' : 'text'}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}

@@ -28,6 +28,7 @@ export { Row, RowGroup, ToggleRow } from './Rows';
 export { default as Screen, useBottomRoom } from './Screen';
 export { default as SearchField } from './SearchField';
 export { default as Segmented } from './Segmented';
+export { default as CurrencySelect } from './CurrencySelect';
 export { default as Select } from './Select';
 export { default as SignInPrompt } from './SignInPrompt';
 export { default as Spinner } from './Spinner';

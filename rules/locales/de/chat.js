@@ -1,5 +1,5 @@
 export default {
-  title: 'Nachrichten',
+  title: 'Chats',
   message: 'Nachricht',
   general: 'Allgemeine Frage',
   deletedUser: 'Gelöschtes Konto',

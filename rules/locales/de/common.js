@@ -11,7 +11,7 @@ export default {
   retry: 'Erneut versuchen',
   search: 'Suchen',
   offline: 'Offline',
-  offlineNote: 'Du siehst den zuletzt geladenen Stand.',
+  offlineNote: 'Lädt von selbst, sobald du Empfang hast.',
   noConnection: 'Keine Verbindung',
   notLoaded: 'Das Laden hat nicht geklappt',
   notStored:

@@ -150,8 +150,8 @@ export default {
   },
   owner: {
     edit: 'Bearbeiten',
-    markSold: 'Verkauft',
-    markFound: 'Gefunden',
+    markSold: 'Verkauft?',
+    markFound: 'Gefunden?',
     pause: 'Pausieren',
     resume: 'Aktivieren',
     renew: 'Verlängern',

@@ -11,7 +11,7 @@ export default {
   retry: 'Try again',
   search: 'Search',
   offline: 'Offline',
-  offlineNote: 'You see what was loaded last.',
+  offlineNote: 'This updates once you have a signal.',
   noConnection: 'No connection',
   notLoaded: 'That did not load',
   notStored: 'This device could not store your change. Free some space.',

@@ -8,7 +8,7 @@ export default {
   messageTo: 'Message {{name}}',
   fresh_one: '{{count}} new match',
   fresh_other: '{{count}} new matches',
-  about: 'Gear that turned up for your Wanted listings',
+  about: 'Gear that fits your Wanted listings',
   fits: 'Fits “{{title}}”',
   fitsNew: 'New · Fits “{{title}}”',
   empty: {

@@ -5,7 +5,7 @@ export default {
     signIn: 'Sign in to post',
     signInText: 'Sell your gear, or tell riders what you are looking for.',
     notEditable: 'This listing cannot be edited',
-    offline: 'Carry on. What you send goes out once you have a signal.',
+    offline: 'Carry on. It goes out once you have a signal.',
     notStored: 'This device cannot store your draft. Free some space.',
     unfinished: 'You have an unfinished draft',
     onHold:
