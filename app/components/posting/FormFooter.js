@@ -9,6 +9,7 @@ export default function FormFooter({
   draft,
   isEdit,
   isPublishing,
+  awaitsPhotos,
   problemCount,
   onPublish,
   onSaveDraft,
@@ -42,6 +43,7 @@ export default function FormFooter({
             <Button
               variant="secondary"
               title={t('post.form.saveDraft')}
+              disabled={awaitsPhotos}
               onPress={onSaveDraft}
               style={styles.action}
             />
@@ -49,7 +51,7 @@ export default function FormFooter({
         )}
         <Button
           title={t(isEdit ? 'post.form.saveChanges' : 'post.form.publish')}
-          loading={isPublishing}
+          loading={isPublishing || awaitsPhotos}
           onPress={onPublish}
           style={styles.mainAction}
         />

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { MAX_PHOTOS } from '../../../rules/limits';
@@ -14,6 +15,7 @@ export default function PhotoField({
   errors,
   change,
   anchor,
+  onPicking,
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -33,6 +35,7 @@ export default function PhotoField({
         photos: [...now.photos, ...picked.map(({ path }) => ({ path }))],
       })),
   });
+  useEffect(() => onPicking(Boolean(picking)), [picking, onPicking]);
 
   const hint =
     photos.length > 1

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { hasContent } from '../../../rules/draftValues';
@@ -25,6 +25,7 @@ import { useScrollToProblem } from './useScrollToProblem';
 /** The one form for Sell and Wanted, new and edit. What a listing must have comes first. */
 export default function PostForm({ id, listingId, start, isSimilar }) {
   const styles = useStyles();
+  const [awaitsPhotos, setAwaitsPhotos] = useState(false);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -90,6 +91,7 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
           draft={draft}
           isEdit={isEdit}
           isPublishing={isPublishing}
+          awaitsPhotos={awaitsPhotos}
           problemCount={Object.keys(errors).length}
           onPublish={submit}
           onSaveDraft={saveAndLeave}
@@ -116,7 +118,7 @@ export default function PostForm({ id, listingId, start, isSimilar }) {
             label: t(`gear.type.${value}`),
           }))}
         />
-        <PhotoField draftId={id} {...fields} />
+        <PhotoField draftId={id} onPicking={setAwaitsPhotos} {...fields} />
         <Card style={styles.section}>
           <TitleField {...fields} onDone={goOnToPrice} />
           <CategoryField {...fields} />

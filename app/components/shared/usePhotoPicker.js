@@ -58,7 +58,7 @@ export function usePhotoPicker({ limit = 1, onPicked }) {
       setFailure({ code: 'leftOut', count: leftOut });
     }
     if (!isOpen.current) {
-      // Shrinking takes seconds, in which a form may be published or its account leave.
+      // Shrinking takes seconds, in which a form may be closed or its account leave.
       await Promise.allSettled(photos.map(({ path }) => deletePhoto(path)));
     } else if (photos.length > 0) {
       onPicked(photos);
