@@ -1,14 +1,8 @@
 import { inFewRows, piece, runStatement, trusted } from '../db/statement.js';
 import { box, byTiles, fromMicro, microBounds, toMicro } from './area.js';
 import { fromWhere, select } from './selection.js';
-import {
-  DATE_LINE,
-  SOUTH_POLE,
-  splitTiles,
-  TILE_BITS,
-  TILE_SIDES,
-} from './tiles.js';
-import { totalsOf } from './totals.js';
+import { DATE_LINE, SOUTH_POLE, splitTiles, TILE_BITS } from './tiles.js';
+import { MEASURE_NAMES, measured, totalsOf } from './totals.js';
 
 const MOST_SINGLE_PINS = 300;
 // Clusters are squares of a power of two, so they stay put while the map is panned.
@@ -42,8 +36,7 @@ const clusterPin = square => ({
   bounds: {
     west: fromMicro(square.west),
     south: fromMicro(square.south),
-    // The last tile of a row reaches past 180°.
-    east: fromMicro(Math.min(square.east, -DATE_LINE)),
+    east: fromMicro(square.east),
     north: fromMicro(square.north),
   },
 });
@@ -57,12 +50,7 @@ export const scannedParts = (
   source,
   view,
   part = squareOf(view, 's.public_lat', 's.public_lng'),
-) =>
-  piece`select count(*) as count, sum(s.id) as id_sum,
-      sum(s.public_lat) as lat_sum, sum(s.public_lng) as lng_sum,
-      min(s.public_lng) as west, max(s.public_lng) as east,
-      min(s.public_lat) as south, max(s.public_lat) as north
-    ${source} group by ${part}`;
+) => piece`select ${measured()} ${source} group by ${part}`;
 
 /** The same from the fewest rows: whole tiles need no sorting, and those inside the view no scan. */
 function partsOf(ctx, selection, area, view) {
@@ -74,8 +62,7 @@ function partsOf(ctx, selection, area, view) {
   }
   const { edge, inner } = splitTiles(microBounds(view));
   return piece`${scannedParts(fromWhere(selection, { ...area, tiles: edge }), view, trusted('s.tile'))}
-    union all select count, id_sum, lat_sum, lng_sum, ${TILE_SIDES}
-    from ${totalsOf(ctx, selection, inner)}`;
+    union all select ${MEASURE_NAMES} from ${totalsOf(ctx, selection, inner)}`;
 }
 
 /** One pin for each listing of `source` or, where they are too many, for each square of the view. */

@@ -93,11 +93,11 @@ async function remove(tx, ids) {
 export async function syncListings(tx, ids) {
   for (const batch of batchesOf(ids, BATCH_SIZE)) {
     const inBatch = piece`s.id ${inList(batch)}`;
-    await shiftTotals(tx, -1, inBatch);
+    await shiftTotals(tx, '-', inBatch);
     await remove(tx, batch);
     await add(tx, batch);
     await addWords(tx, inBatch);
-    await shiftTotals(tx, 1, inBatch);
+    await shiftTotals(tx, '+', inBatch);
   }
 }
 
@@ -149,7 +149,7 @@ export async function rebuildSearch(tx) {
     await add(tx, ids);
   }
   await addWords(tx, ALWAYS);
-  await shiftTotals(tx, 1, ALWAYS);
+  await shiftTotals(tx, '+', ALWAYS);
 }
 
 /** At start: rebuilds the search tables if the rates, the catalogue or the word reader changed. */

@@ -58,14 +58,3 @@ export function splitTiles(bounds) {
       and (s.tile + ${COLUMNS - columns[0]}) % ${trusted(COLUMNS)} between 1 and ${columns.length - 2}`,
   };
 }
-
-/** The columns west, south, east and north of the tile `s.tile`. */
-export const TILE_SIDES = trusted(
-  [
-    [`s.tile % ${COLUMNS}`, DATE_LINE, 'west', 'east'],
-    [`s.tile / ${COLUMNS}`, SOUTH_POLE, 'south', 'north'],
-  ].map(([step, origin, low, high]) => {
-    const start = `((${step}) << ${TILE_BITS}) + ${origin}`;
-    return `${start} as ${low}, ${start} + ${2 ** TILE_BITS - 1} as ${high}`;
-  }),
-);

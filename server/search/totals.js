@@ -19,15 +19,39 @@ export const TOTALLED = ['type', 'category'];
 /** A tile that holds every listing once more. */
 const WORLD_TILE = -1;
 
-const SUMS = ['count', 'id_sum', 'lat_sum', 'lng_sum'];
-const COLUMNS = trusted(['tile', 'traits', ...SUMS].join());
+// How each column is merged, and from what. The sides never shrink, but stay within their tile.
+const MEASURES = [
+  ['count', 'sum', '1'],
+  ['id_sum', 'sum', 's.id'],
+  ['lat_sum', 'sum', 's.public_lat'],
+  ['lng_sum', 'sum', 's.public_lng'],
+  ['west', 'min', 's.public_lng'],
+  ['south', 'min', 's.public_lat'],
+  ['east', 'max', 's.public_lng'],
+  ['north', 'max', 's.public_lat'],
+];
+const MERGES = { sum: (a, b) => a + b, min: Math.min, max: Math.max };
 const FOLDED_AT_ONCE = 100;
 
-/** Adds (`sign` 1) or takes away (-1) the search rows that meet a condition. */
+export const MEASURE_NAMES = trusted(MEASURES.map(([name]) => name));
+const COLUMNS = piece`tile, traits, ${MEASURE_NAMES}`;
+const MERGED = trusted(
+  MEASURES.map(([name, merge]) => `${merge}(${name}) as ${name}`),
+);
+
+/** The measures of a group of search rows `s`. With the sign "-" they take the group away. */
+export const measured = (sign = '') =>
+  trusted(
+    MEASURES.map(
+      ([name, merge, value]) =>
+        `${merge === 'sum' ? sign : ''}${merge}(${value}) as ${name}`,
+    ),
+  );
+
+/** Adds ("+") or takes away ("-") the search rows that meet a condition. */
 export function shiftTotals(tx, sign, condition) {
-  const sums = ['count(*)', 'sum(s.id)', 'sum(public_lat)', 'sum(public_lng)'];
   const byTile = tile =>
-    piece`select ${trusted(tile)}, s.traits & ${trusted(maskOf(TOTALLED))}, ${trusted(sums.map(sum => `${sign} * ${sum}`))}
+    piece`select ${trusted(tile)}, s.traits & ${trusted(maskOf(TOTALLED))}, ${measured(sign)}
       from search_listings s where ${condition} group by 1, 2`;
   return runStatement(
     tx,
@@ -55,12 +79,11 @@ export function totalsOf(ctx, { filters, viewerId }, tiles) {
   );
   const key = trusted(tiles ? 's.tile' : 's.traits');
   return piece`(
-      select ${key}, ${trusted(SUMS.map(sum => `sum(${sum}) as ${sum}`))} from search_totals s
+      select ${key}, ${MERGED} from search_totals s
       where ${where(tiles ?? trusted(`s.tile = ${WORLD_TILE}`))} group by 1
       union all
-      select ${key}, -1, -s.id, -s.public_lat, -s.public_lng
-      from search_listings s
-      where s.id ${inFewRows(ctx, unseen)} and ${where(tiles ?? ALWAYS)}
+      select ${key}, ${measured('-')} from search_listings s
+      where s.id ${inFewRows(ctx, unseen)} and ${where(tiles ?? ALWAYS)} group by s.id
     ) s`;
 }
 
@@ -73,10 +96,15 @@ const foldTiles = (ctx, tiles) =>
     const merged = new Map();
     for (const row of rows) {
       const key = `${row.tile} ${row.traits}`;
-      SUMS.forEach(sum => (row[sum] += merged.get(key)?.[sum] ?? 0));
+      const before = merged.get(key);
+      for (const [name, merge] of before ? MEASURES : []) {
+        row[name] = MERGES[merge](row[name], before[name]);
+      }
       merged.set(key, row);
     }
-    const left = [...merged.values()].filter(row => SUMS.some(sum => row[sum]));
+    const left = [...merged.values()].filter(row =>
+      MEASURES.some(([name, merge]) => merge === 'sum' && row[name] !== 0),
+    );
     if (left.length > 0) {
       await tx.db.insertInto('search_totals').values(left).execute();
     }

@@ -1,7 +1,18 @@
 import { required } from '../columns.js';
 import { isPostgres } from '../connect.js';
 
-const TOTALS = ['tile', 'traits', 'count', 'id_sum', 'lat_sum', 'lng_sum'];
+const TOTALS = [
+  'tile',
+  'traits',
+  'count',
+  'id_sum',
+  'lat_sum',
+  'lng_sum',
+  'west',
+  'south',
+  'east',
+  'north',
+];
 
 // Both tables are derived. The server fills them when it starts.
 export async function up(db) {
