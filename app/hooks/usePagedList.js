@@ -42,9 +42,15 @@ export function usePagedList({ queryKey, path, params, persist, ...options }) {
       await query.refetch();
       setRefreshing(false);
     },
-    loadMore() {
-      if (query.hasNextPage && !query.isFetchingNextPage) {
-        query.fetchNextPage({ cancelRefetch: false });
+    async loadMore() {
+      if (!query.hasNextPage || query.isFetchingNextPage) {
+        return;
+      }
+      const next = () => query.fetchNextPage({ cancelRefetch: false });
+      const { data, hasNextPage, isError } = await next();
+      // During a refetch that only waited for it, and the list will not ask again.
+      if (hasNextPage && !isError && data.pages.length === pages.length) {
+        await next();
       }
     },
   };

@@ -26,7 +26,12 @@ test('matches count as seen only once the last new one has loaded', async () => 
   await screen.findAllByText(/^New · Fits/);
   expect(await unseen()).toBe(23);
 
-  await act(async () => fireEvent(screen.getByTestId('matches'), 'endReached'));
+  // The end is reached while the first page is being fetched again.
+  const list = screen.getByTestId('matches');
+  await act(async () => {
+    list.props.refreshControl.props.onRefresh();
+    fireEvent(list, 'endReached');
+  });
   await waitFor(async () => expect(await unseen()).toBe(0));
 });
 
