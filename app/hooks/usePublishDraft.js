@@ -9,6 +9,15 @@ import { sendDraft } from '../service/sendDraft';
 import { useFormat } from './useFormat';
 import { useToast } from './useToast';
 
+function nextFocus(navigation) {
+  return new Promise(resolve => {
+    const stop = navigation.addListener('focus', () => {
+      stop();
+      resolve();
+    });
+  });
+}
+
 /** Publishes a valid form, and leaves it unless something there needs the poster. */
 export function usePublishDraft({ id, listingId, isSimilar, save }) {
   const { t } = useTranslation();
@@ -49,9 +58,9 @@ export function usePublishDraft({ id, listingId, isSimilar, save }) {
     const { listing, error } = isOnline(useConnectionStore.getState())
       ? await sendDraft(id)
       : {};
-    // If the poster has left, the queue carries on and tells them.
+    // A form under another screen goes on when it is back. For a closed one, the queue does.
     if (!navigation.isFocused()) {
-      return;
+      await nextFocus(navigation);
     }
     if (listing) {
       success();

@@ -1,4 +1,10 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { launchApp, phone, startServer, TARIFA } from '../../testing';
 import {
   choose,
@@ -8,6 +14,7 @@ import {
   type,
   valueOf,
 } from '../../testing/posting';
+import { say } from '../../testing/say';
 
 let server;
 let seller;
@@ -173,4 +180,20 @@ test('a long title shows its length, and another size than the field’s is poin
   await type('Title', 'Core XR7 9qm '.padEnd(83, 'a'));
   screen.getByText('83/80');
   screen.getByText('The title says 9 m², but the size below is 12.');
+});
+
+test('a form that a conversation covers while it publishes carries on after Back', async () => {
+  const buyer = await server.signUp();
+  const { id } = await buyer.post('/conversations', { userId: seller.id });
+  await fillForm();
+  await screen.findByTestId('photo-up');
+  await say(server, buyer, id, 'Any kites?');
+  const banner = await screen.findByTestId('incoming-message');
+  await press('Publish');
+  fireEvent.press(banner);
+  await waitFor(() => expect(keptPhotos()).toEqual([]));
+  await screen.findByLabelText('Write a message');
+
+  await press('Back');
+  await screen.findByRole('heading', { name: 'Core XR7 9qm 2021' });
 });
