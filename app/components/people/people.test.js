@@ -96,3 +96,18 @@ test('a denied camera leads to the settings, and a library photo becomes the ava
   await screen.findByText('Profile saved');
   expect((await dana.get('/me')).avatarUrl).toEqual(expect.any(String));
 });
+
+test('Save waits for an avatar that is still being shrunk', async () => {
+  const eva = await server.signUp();
+  await launchApp({ user: eva, link: '/profile/edit' });
+  const release = phone.holdPicker();
+  phone.queuePickedPhotos(1);
+  await press('Add a photo');
+  await press(/Choose from library/);
+  await screen.findByRole('button', { name: 'Save changes', disabled: true });
+  release();
+  await find('Change photo');
+  await press('Save changes');
+  await screen.findByText('Profile saved');
+  expect((await eva.get('/me')).avatarUrl).toEqual(expect.any(String));
+});

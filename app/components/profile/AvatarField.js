@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { usePhotoPicker } from '../shared/usePhotoPicker';
 import useStyles from './profile.styles';
 
 /** The form field `avatarKey`: undefined keeps the photo, null removes it. */
-export default function AvatarField({ control, me, upload }) {
+export default function AvatarField({ control, me, upload, onPicking }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'avatarKey' });
@@ -27,6 +27,9 @@ export default function AvatarField({ control, me, upload }) {
         onSuccess: ({ key, thumbUrl }) => show(key, thumbUrl),
       }),
   });
+  const isPicking = Boolean(picker.picking);
+  useEffect(() => onPicking(isPicking), [isPicking, onPicking]);
+
   const actions = [
     ...picker.actions,
     avatarUrl && {
@@ -46,7 +49,7 @@ export default function AvatarField({ control, me, upload }) {
           variant="plain"
           icon="camera-outline"
           title={title}
-          loading={upload.isPending || Boolean(picker.picking)}
+          loading={upload.isPending || isPicking}
           onPress={() => setChoosing(true)}
         />
       </View>

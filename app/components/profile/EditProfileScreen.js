@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LENGTH } from '../../../rules/limits';
@@ -60,6 +60,8 @@ function ProfileForm({ me }) {
   const toast = useToast();
   const update = useUpdateMe();
   const upload = useAvatarUpload();
+  const [isPicking, setPicking] = useState(false);
+  const awaitsPhoto = isPicking || upload.isPending;
   const mayBeSaved = useConfirmPublicBase();
   const form = useForm({
     defaultValues: valuesOf(me),
@@ -70,7 +72,7 @@ function ProfileForm({ me }) {
     errors.root?.message ??
     (Object.keys(errors).length > 0 && t('refusal.validation'));
 
-  useAskBeforeLeaving((isDirty || upload.isPending) && !update.isSuccess);
+  useAskBeforeLeaving((isDirty || awaitsPhoto) && !update.isSuccess);
   // Leaves only after the render that lifts the question.
   useEffect(() => {
     if (update.isSuccess) {
@@ -97,13 +99,18 @@ function ProfileForm({ me }) {
           <Button
             title={t('people.edit.save')}
             loading={update.isPending}
-            disabled={upload.isPending}
+            disabled={awaitsPhoto}
             onPress={submit}
           />
         </>
       }
     >
-      <AvatarField control={form.control} me={me} upload={upload} />
+      <AvatarField
+        control={form.control}
+        me={me}
+        upload={upload}
+        onPicking={setPicking}
+      />
       <IdentityFields control={form.control} />
       <FormTextField
         control={form.control}
