@@ -9,18 +9,29 @@ import {
 } from '../service/queryClient';
 import { usePagedList } from './usePagedList';
 
-export const useOwnListings = status =>
-  usePagedList({
-    queryKey: ['listings', 'own', status],
+const ownKey = part => ['listings', 'own', part];
+
+export function useOwnListings(status) {
+  const list = usePagedList({
+    queryKey: ownKey(status),
     path: '/me/listings',
     params: { status },
     persist: status === 'active',
   });
+  return {
+    ...list,
+    refresh() {
+      // A listing that has left this list may be under a tab that is not shown yet.
+      queryClient.invalidateQueries({ queryKey: ownKey('summary') });
+      return list.refresh();
+    },
+  };
+}
 
 /** `{counts, postsLeft, retryAt, activeLeft}`, or undefined until it has arrived. */
 export const useOwnSummary = () =>
   useQuery({
-    queryKey: ['listings', 'own', 'summary'],
+    queryKey: ownKey('summary'),
     queryFn: ({ signal }) =>
       api.get('/me/listings/summary', undefined, { signal }),
     staleTime: 0,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-const OWN_QUERIES = ['profile', 'saved', 'following', 'deals'];
+const OWN_QUERIES = ['profile', 'own', 'saved', 'following', 'deals'];
 
 /** A tab stays mounted, so it asks again for what others may have changed meanwhile. */
 export function useRefreshProfileOnReturn() {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { LISTING_LIFETIME } from '../../../rules/limits';
 import { launchApp, phone, startServer, TARIFA } from '../../testing';
 import { choose, press, type, valueOf } from '../../testing/posting';
@@ -21,6 +22,13 @@ beforeEach(async () => {
 const openProfile = () => launchApp({ user: seller, link: '/profile' });
 const openListing = () => launchApp({ user: seller, link: `/l/${listing.id}` });
 const stored = () => seller.get(`/listings/${listing.id}`);
+
+async function reportThrice() {
+  for (let reports = 0; reports < 3; reports++) {
+    const reporter = await server.signUp();
+    await reporter.post(`/listings/${listing.id}/report`, { reason: 'scam' });
+  }
+}
 
 async function pickAction(label) {
   await press(`Actions for ${TITLE}`);
@@ -104,10 +112,7 @@ test('"Post a similar one" keeps everything but the photos and the size', async 
 });
 
 test('a reported listing is under review, says why, and cannot be brought back', async () => {
-  for (let reports = 0; reports < 3; reports++) {
-    const reporter = await server.signUp();
-    await reporter.post(`/listings/${listing.id}/report`, { reason: 'scam' });
-  }
+  await reportThrice();
   await openProfile();
   await choose('Under review (1)');
   screen.getByText(/hidden until a moderator has looked/);
@@ -140,4 +145,21 @@ test('at the limit of active listings, the form leads to My listings', async () 
   await press('Post');
   await press('My listings');
   await screen.findByRole('radio', { name: 'Active (2)' });
+});
+
+test('a listing that was hidden meanwhile is found on coming back to the tab', async () => {
+  await openProfile();
+  await screen.findByRole('radio', { name: 'Active (1)' });
+  await press('Messages', 'tab');
+  await reportThrice();
+  await press('Profile', 'tab');
+  await screen.findByRole('radio', { name: 'Under review (1)' });
+});
+
+test('pulling the list down also renews its tabs', async () => {
+  await openProfile();
+  await screen.findByRole('radio', { name: 'Active (1)' });
+  await reportThrice();
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await screen.findByRole('radio', { name: 'Under review (1)' });
 });
