@@ -88,3 +88,21 @@ test('a tapped card shows its thumbnail and title while the network is silent', 
     thumb.evaluate(image => image.naturalWidth),
   );
 });
+
+test('a map first opened without a signal is drawn once there is one', async () => {
+  const page = await launchedOnce();
+  await page.context().setOffline(true);
+  await Promise.all([
+    page.waitForEvent('requestfailed', request =>
+      /LeafletMap.*js$/.test(request.url()),
+    ),
+    page.getByRole('tab', { name: 'Map' }).click(),
+  ]);
+  await page.context().setOffline(false);
+  const pane = page.locator('.leaflet-map-pane');
+  await pane.locator('canvas').first().waitFor();
+  assert.equal(
+    await pane.evaluate(element => getComputedStyle(element).position),
+    'absolute',
+  );
+});

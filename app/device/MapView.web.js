@@ -8,8 +8,12 @@ export function MapView({ ref, style, ...props }) {
   const [{ LeafletMap }, setLoaded] = useState({});
 
   useEffect(() => {
-    // Offline, the frame stays empty and the rest of the screen works.
-    import('./browserMap/LeafletMap').then(setLoaded, () => {});
+    // Until there is a signal, the frame stays empty and the rest of the screen works.
+    const load = () =>
+      import('./browserMap/LeafletMap').then(setLoaded, () => {});
+    load();
+    window.addEventListener('online', load);
+    return () => window.removeEventListener('online', load);
   }, []);
 
   return (
