@@ -37,6 +37,19 @@ export const useOwnSummary = () =>
     staleTime: 0,
   }).data;
 
+/** A form needs the exact point, which a search's card lacks. Unless My listings has it, the place is left out. */
+export function withExactPoint(listing) {
+  const pages = queryClient.getQueryData(ownKey('active'))?.pages ?? [];
+  const exact = [listing, ...pages.flatMap(page => page.items)].find(
+    ({ id, location }) =>
+      id === listing.id &&
+      location.lat !== undefined &&
+      // An older copy may be from before a move.
+      location.publicLat === listing.location.publicLat,
+  );
+  return { ...listing, location: exact?.location };
+}
+
 /** A listing to edit: fresh from the server, or else as it was last seen. */
 export function useListingToEdit(id) {
   const { data, error, refetch } = useQuery({
@@ -47,7 +60,11 @@ export function useListingToEdit(id) {
   });
   const lastSeen =
     error?.isRetryable && queryClient.getQueryData(listingKey(id));
-  return { listing: data ?? lastSeen, error, refetch };
+  return {
+    listing: data ?? (lastSeen && withExactPoint(lastSeen)),
+    error,
+    refetch,
+  };
 }
 
 /** Those who wrote about a listing. */

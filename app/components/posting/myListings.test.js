@@ -1,4 +1,10 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { LISTING_LIFETIME } from '../../../rules/limits';
 import { launchApp, phone, startServer, TARIFA } from '../../testing';
@@ -162,4 +168,35 @@ test('pulling the list down also renews its tabs', async () => {
   await reportThrice();
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   await screen.findByRole('radio', { name: 'Under review (1)' });
+});
+
+describe('opened offline from a card of the Feed, which lacks the exact point', () => {
+  async function editFromFeed() {
+    await press('Feed', 'tab');
+    const [newest] = await screen.findAllByTestId('listing-card');
+    act(() => phone.setOnline(false));
+    fireEvent.press(newest);
+    await press('Edit');
+    await type('Price', '500');
+  }
+
+  test('an edit keeps the point that My listings knows', async () => {
+    await openProfile();
+    await screen.findByTestId('own-listing');
+    await editFromFeed();
+    await press('Save changes');
+    await screen.findByText(/Changes kept/);
+    act(() => phone.setOnline(true));
+    await screen.findByText(`Your changes to “${TITLE}” are online.`);
+    expect(await stored()).toMatchObject({
+      price: 50000,
+      location: listing.location,
+    });
+  });
+
+  test('otherwise the form asks for the place', async () => {
+    await launchApp({ user: seller });
+    await editFromFeed();
+    screen.getByRole('button', { name: /^Location: Choose/ });
+  });
 });

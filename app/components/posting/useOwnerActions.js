@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { valuesOf } from '../../../rules/draftValues';
 import { ownerMayEdit, ownerMayMove } from '../../../rules/listingStates';
-import { useMoveListing } from '../../hooks/useOwnListings';
+import { useMoveListing, withExactPoint } from '../../hooks/useOwnListings';
 import { useStartPost } from '../../hooks/useStartPost';
 import { useToast } from '../../hooks/useToast';
 import { useConfirm } from '../shared';
@@ -71,7 +71,7 @@ export function useOwnerActions({ onDeleted } = {}) {
         action('pause', 'pause', () => moveTo(listing, 'paused', 'paused')),
       status !== 'hidden' &&
         action('similar', 'copy', () =>
-          startPost({ similarTo: valuesOf(listing) }),
+          startPost({ similarTo: valuesOf(withExactPoint(listing)) }),
         ),
       ownerMayMove(status, 'deleted') &&
         action('delete', 'trash', () => remove(listing), { danger: true }),
