@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { useContact } from '../../hooks/useContact';
 import { Row, RowGroup } from '../shared';
 import { useLegalPages } from './useLegalPages';
 
@@ -12,6 +12,7 @@ const SOURCES = [
 export default function AboutSettings() {
   const { t } = useTranslation();
   const pages = useLegalPages();
+  const { visit } = useContact();
   return (
     <RowGroup title={t('settings.about.title')}>
       {pages.map(({ title, open }) => (
@@ -30,7 +31,7 @@ export default function AboutSettings() {
           icon={icon}
           title={t(`settings.about.${name}`)}
           subtitle={t(`settings.about.${name}Licence`)}
-          onPress={() => Linking.openURL(url)}
+          onPress={() => visit(url)}
         />
       ))}
     </RowGroup>
