@@ -20,7 +20,7 @@ function summaryOf({ type, category, year, condition }, t) {
   return lead ? `${lead} · ${state}` : state;
 }
 
-function ListingCard({ listing, note, onPress, style }) {
+function ListingCard({ listing, note, style }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -31,7 +31,7 @@ function ListingCard({ listing, note, onPress, style }) {
   return (
     <Touchable
       testID="listing-card"
-      onPress={() => (onPress ?? open)(listing)}
+      onPress={() => open(listing)}
       style={[styles.card, style]}
     >
       <ListingThumb listing={listing} style={styles.picture} />

@@ -28,7 +28,7 @@ function GridSkeleton({ columns, cell }) {
 }
 
 /** Listing cards across the window's full width. Further props are PagedList's. */
-export default function ListingGrid({ noteOf, onPressListing, ...props }) {
+export default function ListingGrid({ noteOf, ...props }) {
   const styles = useStyles();
   const { space } = useTheme();
   const { width } = useWindowDimensions();
@@ -42,14 +42,9 @@ export default function ListingGrid({ noteOf, onPressListing, ...props }) {
   );
   const renderCard = useCallback(
     ({ item }) => (
-      <ListingCard
-        listing={item}
-        note={noteOf?.(item)}
-        onPress={onPressListing}
-        style={cell}
-      />
+      <ListingCard listing={item} note={noteOf?.(item)} style={cell} />
     ),
-    [cell, noteOf, onPressListing],
+    [cell, noteOf],
   );
 
   return (

@@ -12,7 +12,6 @@ import Touchable from './Touchable';
 
 export default function Select({
   label,
-  hideLabel,
   options,
   value,
   onChange,
@@ -47,7 +46,7 @@ export default function Select({
 
   const choices = { label, options, chosen, onChoose: choose };
   return (
-    <Field label={!hideLabel && label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error} style={style}>
       <View>
         {!search && <OptionDropdown ref={dropdown} {...choices} />}
         <Touchable
