@@ -140,11 +140,17 @@ test('a long thread opens at its end and scrolls back to its start', async () =>
   const page = await app.open({ user: ana, path });
   await bubble(page, 'Number 70.').waitFor();
   assert.equal(await bubble(page, 'Number 1.').count(), 0);
-  await page.waitForFunction(() => {
-    const list = document.querySelector('[data-testid=messages]');
-    list.scrollTop += 400;
-    return list.textContent.includes('Number 1.');
-  });
+  const scrollBackTo = text =>
+    page.waitForFunction(wanted => {
+      const list = document.querySelector('[data-testid=messages]');
+      list.scrollTop += 400;
+      return list.textContent.includes(wanted);
+    }, text);
+  await page.route('**/messages?*', route => route.fulfill({ status: 503 }));
+  await scrollBackTo('Try again');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await scrollBackTo('Number 1.');
   assert.equal(await page.getByText('Today').count(), 1);
 });
 

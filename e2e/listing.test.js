@@ -100,6 +100,21 @@ test('a listing deleted since the Feed loaded says so, and leads back', async ()
   await cardOf(page, listing).waitFor({ state: 'detached' });
 });
 
+test('a rate limit is not taken for a listing that is gone', async () => {
+  const seller = await app.server.signUp();
+  const listing = await seller.publish({ title: 'Still here kite' });
+  const page = await app.open({ place: TARIFA });
+  const json = { code: 'limit', message: 'Too many requests.' };
+  await page.route(`**/listings/${listing.id}?*`, route =>
+    route.fulfill({ status: 429, json }),
+  );
+  await page.goto(`${app.server.url}/app/l/${listing.id}`);
+  await shown(page, json.message);
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await heading(page, listing.title).waitFor();
+});
+
 test('others can report a listing, and its owner gets the owner’s actions', async () => {
   const owner = await app.server.signUp();
   const path = `l/${(await owner.publish()).id}`;

@@ -16,8 +16,8 @@ export function useListing(id) {
         { signal },
       ),
   });
-  // A refusal outranks what the card knew; an outage does not.
-  const isGone = Boolean(error) && !error.isRetryable;
+  // A refusal outranks what the card knew; an outage or a rate limit does not.
+  const isGone = Boolean(error) && !error.isRetryable && error.code !== 'limit';
   useEffect(() => {
     if (isGone) {
       // The list that led here still shows its card.

@@ -4,7 +4,14 @@ import { FlatList, Platform, ScrollView, View } from 'react-native';
 import { PhotoViewer } from '../../device/PhotoViewer';
 import { useFormat } from '../../hooks/useFormat';
 import { usePhotoHeaders } from '../../hooks/useThread';
-import { Button, EmptyState, ErrorState, LoadingState, Text } from '../shared';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Text,
+} from '../shared';
 import Bubble from './Bubble';
 import { dayLabel, isSameDay, nameOf } from './labels';
 import useStyles from './MessageList.styles';
@@ -37,6 +44,15 @@ function rowsOf(userId, messages, unsent) {
 
 function Earlier({ earlier }) {
   const { t } = useTranslation();
+  if (earlier.error) {
+    return (
+      <Banner
+        tone="danger"
+        text={earlier.error.message}
+        action={{ title: t('common.retry'), onPress: earlier.load }}
+      />
+    );
+  }
   return earlier.exist ? (
     <Button
       compact

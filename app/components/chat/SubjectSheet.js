@@ -17,7 +17,8 @@ export default function SubjectSheet({ userId, onChoose, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const listings = usePersonListings(userId);
-  const problem = !listings.firstPage && listings.error;
+  const problem =
+    (!listings.firstPage || listings.failedLoadingMore) && listings.error;
   return (
     <BottomSheet
       visible
