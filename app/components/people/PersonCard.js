@@ -14,6 +14,7 @@ export default function PersonCard({ user, action, footer, children }) {
       <View style={isCramped ? styles.stacked : styles.top}>
         <Touchable
           onPress={() => open(user)}
+          disabled={user.deleted}
           style={[styles.person, !isCramped && styles.grows]}
         >
           <Avatar user={user} size={AVATAR_SIZE} />
