@@ -12,7 +12,6 @@ import { useBackButton } from './useBackButton';
 /** The blue bar. It starts with the `logo` on a tab's first screen, and elsewhere with Back or `close`. */
 export default function Header({
   title,
-  subtitle,
   logo,
   close,
   onBack,
@@ -24,11 +23,6 @@ export default function Header({
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   useBackButton(onBack);
-  const line = {
-    color: 'onFill',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-  };
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
@@ -50,15 +44,12 @@ export default function Header({
             <Text
               role="heading"
               aria-level={1}
-              variant={subtitle ? 'heading' : 'title'}
-              {...line}
+              variant="title"
+              color="onFill"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {title}
-            </Text>
-          )}
-          {Boolean(subtitle) && (
-            <Text variant="small" {...line}>
-              {subtitle}
             </Text>
           )}
         </View>

@@ -15,11 +15,9 @@ export default function Select({
   options,
   value,
   onChange,
-  placeholder,
   search,
   hint,
   error,
-  disabled,
   style,
 }) {
   const styles = useStyles();
@@ -27,7 +25,7 @@ export default function Select({
   const dropdown = useRef(null);
   const [inSheet, setInSheet] = useState(false);
   const chosen = options.find(option => option.value === value);
-  const shown = chosen?.label ?? placeholder ?? t('common.choose');
+  const shown = chosen?.label ?? t('common.choose');
 
   // The dropdown lies under the keyboard, and is a single element to a phone's screen reader.
   async function open() {
@@ -51,7 +49,6 @@ export default function Select({
         {!search && <OptionDropdown ref={dropdown} {...choices} />}
         <Touchable
           aria-label={`${label}: ${shown}`}
-          disabled={disabled}
           onPress={open}
           style={[styles.box, Boolean(error) && styles.invalid]}
         >
