@@ -57,7 +57,7 @@ test('pulling a long Feed down fetches just its first page, and offline loses no
   const feed = () => screen.getByTestId('feed').props;
   const pull = () => act(() => feed().refreshControl.props.onRefresh());
   await waitFor(() => expect(feed().data).toHaveLength(20));
-  act(() => feed().onEndReached());
+  await act(() => feed().onEndReached());
   await waitFor(() => expect(feed().data).toHaveLength(25));
 
   await act(async () => phone.setOnline(false));
