@@ -10,9 +10,12 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
+import { MINUTE } from '../../rules/limits.js';
 
 const MAPPED_BYTES = 2 ** 31;
 const KEPT_LOG_BYTES = 2 ** 26;
+// A new connection plans every statement again, and is slow until it has mapped the shared buffers.
+const KEPT_IDLE_MS = 30 * MINUTE;
 
 export const sqliteFileIn = dataDir => join(dataDir, 'kitegear.sqlite');
 
@@ -63,7 +66,11 @@ function postgresDialect(connectionString, log) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ ...postgresOptions(connectionString), types });
+  const pool = new pg.Pool({
+    ...postgresOptions(connectionString),
+    types,
+    idleTimeoutMillis: KEPT_IDLE_MS,
+  });
   // A connection that breaks while in use also fails its query, which reports it.
   pool.on('connect', client => client.on('error', () => {}));
   pool.on('error', error =>
