@@ -354,7 +354,7 @@ export default {
     setHome: 'Lege deinen Homespot fest',
     signInForHome: 'Melde dich an, um ihn festzulegen',
     myPosition: 'Mein aktueller Standort',
-    rounded: 'Dein Standort, auf 1 km gerundet',
+    rounded: 'Dein Standort, zu deinem Schutz gerundet',
     exact: 'Dein genauer Standort',
     locating: 'Standort wird gesucht …',
     locationOff: 'Der Standortzugriff ist aus',
@@ -376,7 +376,7 @@ export default {
     dropPin: 'Auf der Karte wählen',
     tapMap: 'Tippe auf die Karte',
     pin: 'Gewählte Stelle',
-    pinRounded: 'Die Stelle wird auf 1 km gerundet.',
+    pinRounded: 'Ein ungefährer Punkt wird verwendet.',
     pinExact: 'Der genaue Punkt wird verwendet.',
     usePin: 'Diesen Ort verwenden',
     cannotName:
@@ -566,8 +566,7 @@ export default {
       },
       location: 'Ort',
       choosePlace: 'Ort wählen',
-      locationHint:
-        'Andere sehen diesen Namen und einen bis zu 1 km entfernten Punkt.',
+      locationHint: 'Andere sehen diesen Namen und nur einen ungefähren Punkt.',
       radius: 'Suchen im Umkreis von',
       radiusHint: 'Wir melden dir passendes Material in diesem Umkreis.',
       problems_one: 'Bitte prüfe noch 1 Feld.',

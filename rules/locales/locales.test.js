@@ -52,6 +52,13 @@ for (const language of LANGUAGES) {
       [],
     );
   });
+
+  test(`${language} leaves km or mi to the reader's setting`, () => {
+    assert.deepEqual(
+      flatten(LOCALES[language]).filter(([, text]) => /\bkm\b/.test(text)),
+      [],
+    );
+  });
 }
 
 test('every key that the source names exists', () => {
