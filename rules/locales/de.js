@@ -1094,7 +1094,7 @@ export default {
     privacy: 'Datenschutz',
     usage: {
       title: 'Nutzungsdaten teilen',
-      text: 'Welche Seiten und Funktionen du nutzt, unter einer zufälligen Kennung. Nie, was du schreibst oder wo du bist. Bleibt {{days}} Tage auf unserem eigenen Server.',
+      text: 'Welche Seiten und Funktionen du nutzt, mit einer zufälligen Kennung und, sobald du dich anmeldest, deinem Konto. Nie, was du schreibst oder wo du bist. Bleibt {{days}} Tage auf unserem eigenen Server.',
       question: 'Hilfst du, Kite Gear zu verbessern?',
       agree: 'Erlauben',
       refuse: 'Nein danke',

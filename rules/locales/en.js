@@ -1058,7 +1058,7 @@ export default {
     privacy: 'Privacy',
     usage: {
       title: 'Share usage data',
-      text: 'Which screens and features you use, under a random identifier. Never what you write or where you are. Kept on our own server for {{days}} days.',
+      text: 'Which screens and features you use, with a random identifier and, once you sign in, your account. Never what you write or where you are. Kept on our own server for {{days}} days.',
       question: 'Help improve Kite Gear?',
       agree: 'Allow',
       refuse: 'No thanks',

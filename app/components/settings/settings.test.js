@@ -66,6 +66,7 @@ async function answerPrompt(agrees) {
   expect(eventsSent()).toEqual([]);
   await press('Back');
   if (Platform.OS === 'android') {
+    await screen.findByText(/random identifier and.* your account/);
     await press(agrees ? 'Allow' : 'No thanks');
   }
   await waitFor(async () => expect((await storedUsage()).agreed).toBe(agrees));
