@@ -37,3 +37,12 @@ test('having no fix is not a refusal', async () => {
     code: 'unavailable',
   });
 });
+
+test('a seller finds their position without a signal', async () => {
+  phone.setPosition({ lat: -2.8, lng: -40.41 });
+  phone.setOnline(false);
+  expect(await currentPosition({ triesGps: true })).toEqual({
+    lat: -2.8,
+    lng: -40.41,
+  });
+});

@@ -9,7 +9,7 @@ const ROUGH = {
 };
 
 /** One fix from anything with the W3C geolocation interface. */
-export const readPosition = geolocation =>
+export const readPosition = (geolocation, options) =>
   new Promise((resolve, reject) =>
     geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
@@ -20,6 +20,6 @@ export const readPosition = geolocation =>
             error,
           ),
         ),
-      ROUGH,
+      { ...ROUGH, ...options },
     ),
   );

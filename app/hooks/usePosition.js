@@ -15,7 +15,8 @@ export function usePosition({ exact } = {}) {
   );
   useOnForeground(checkPermission);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: async () => namePoint(await currentPosition()),
+    mutationFn: async () =>
+      namePoint(await currentPosition({ triesGps: true })),
     onError: checkPermission,
   });
   return {

@@ -35,6 +35,11 @@ export async function check(permission) {
 
 export const request = async permission => STATUSES[prompt(nameOf(permission))];
 
+export const requestMultiple = async permissions =>
+  Object.fromEntries(
+    await Promise.all(permissions.map(async one => [one, await request(one)])),
+  );
+
 export async function openSettings() {
   state.settingsOpened += 1;
 }

@@ -17,10 +17,11 @@ export const keychain = {
 
 export const geolocation = {
   setRNConfiguration() {},
-  async getCurrentPosition(onFix, onError) {
+  async getCurrentPosition(onFix, onError, { enableHighAccuracy }) {
+    const needsSignal = Platform.OS === 'android' && !enableHighAccuracy;
     if (state.permissions.location !== 'granted') {
       onError({ code: 1 });
-    } else if (!state.position) {
+    } else if (!state.position || (needsSignal && !state.online)) {
       onError({ code: 2 });
     } else {
       onFix({
