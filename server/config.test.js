@@ -8,6 +8,11 @@ test('local mode takes the fixed code only on loopback', () => {
   assert.equal(readConfig({ HOST: '0.0.0.0' }, 'local').takesFixedCode, false);
 });
 
+test('local mode takes no fixed code behind a proxy', () => {
+  const config = readConfig({ TRUST_PROXY: '127.0.0.1' }, 'local');
+  assert.equal(config.takesFixedCode, false);
+});
+
 test('production names each missing or wrong setting', () => {
   assert.throws(
     () =>
