@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createAccessTokens } from './accounts/accessTokens.js';
 import { connect } from './db/connect.js';
+import { refuseNarrowEncoding } from './db/encoding.js';
 import { settleFact } from './db/facts.js';
 import { migrate, migrationsOf, refuseNewer } from './db/migrate.js';
 import { createMailer } from './jobs/mailer.js';
@@ -33,6 +34,8 @@ async function prepareDatabase(ctx) {
   await refuseNewer(done);
   if (done.length > 0) {
     await checkMode(ctx);
+  } else {
+    await refuseNarrowEncoding(ctx.db);
   }
   await migrate(ctx.db);
   await checkMode(ctx);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { connect } from '../db/connect.js';
+import { refuseNarrowEncoding } from '../db/encoding.js';
 import { migrate, migrationsOf, refuseNewer } from '../db/migrate.js';
 import { diskStore } from '../media/diskStore.js';
 import { fileNamesOf, openPhotoStore } from '../media/photoStore.js';
@@ -67,6 +68,7 @@ async function copyPhotosToS3(source, config) {
 
 async function copyInstallation(source, target, config) {
   await refuseFilled(target);
+  await refuseNarrowEncoding(target);
   const counts = config.s3 && (await copyPhotosToS3(source, config));
   // The source is never migrated, so the target starts out as old as it is.
   await migrate(target, migrationsIn(source).at(-1));
