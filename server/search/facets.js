@@ -1,6 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
 import { FACETS } from '../../rules/filters.js';
-import { DAY } from '../../rules/limits.js';
 import {
   ALWAYS,
   joined,
@@ -11,15 +9,9 @@ import {
 import { areaOf, EVERYWHERE } from './area.js';
 import { presentNames } from './nameFacets.js';
 import { countIn, fromWhere, select } from './selection.js';
-import { readSpans } from './spans.js';
+import { readBatches } from './spans.js';
 import { isName, tallyFor } from './tally.js';
 import { TOTALLED, totalsOf } from './totals.js';
-
-// Wide areas are read in batches of about this many listings, which bounds the
-// memory and lets other requests in between.
-const BATCH_SIZE = 10_000;
-
-const firstSpanFor = ({ km }) => Math.max(DAY, (1200 * DAY) / km);
 
 // A counted facet ignores its own filter. `own` holds those filters, and a row's
 // `missed` names the one that it fails by its place in `own`, from 1.
@@ -75,20 +67,12 @@ async function scan(ctx, { selection, area, facets, own }, take) {
   }
   const names = facets.filter(isName);
   const columns = ['traits', ...(names.length > 0 ? ['id'] : []), ...names];
-  let read = 0;
-  await readSpans(
-    ctx,
-    shared,
-    { firstSpan: firstSpanFor(area) },
-    async span => {
-      const source = fromWhere(span, area, ...missesFew);
-      const batch = await readColumns(ctx, columns, own, source);
-      take(batch);
-      read += batch.traits.length;
-      await setImmediate();
-      return 1 + BATCH_SIZE / (read + 1);
-    },
-  );
+  await readBatches(ctx, shared, area, async span => {
+    const source = fromWhere(span, area, ...missesFew);
+    const batch = await readColumns(ctx, columns, own, source);
+    take(batch);
+    return batch.traits.length;
+  });
 }
 
 /** What each row of a batch adds to a count that ignores the filter at `place`. */

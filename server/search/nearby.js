@@ -11,6 +11,7 @@ import { byTiles, circle, EVERYWHERE, fromMicro, isWithin } from './area.js';
 import { byDistance } from './findListings.js';
 import { vectorOf } from './grid.js';
 import { countIn, fromWhere, select } from './selection.js';
+import { readBatches } from './spans.js';
 import { totalsOf } from './totals.js';
 
 const NEAREST_PLACES = 3;
@@ -28,11 +29,18 @@ async function countByRadius(ctx, selection, area) {
     km =>
       piece`count(*) filter (where ${isWithin(area.vector, km)}) as "${trusted(km)}"`,
   );
-  const [row] = await runStatement(
-    ctx,
-    piece`select ${joined(counts, ', ')} ${fromWhere(selection, area)}`,
-  );
-  return row;
+  const totals = Object.fromEntries(RADII_KM.map(km => [km, 0]));
+  await readBatches(ctx, selection, area, async span => {
+    const [row] = await runStatement(
+      ctx,
+      piece`select ${joined(counts, ', ')} ${fromWhere(span, area)}`,
+    );
+    for (const km of RADII_KM) {
+      totals[km] += row[km];
+    }
+    return row[MAX_RADIUS_KM];
+  });
+  return totals;
 }
 
 async function publicPointOf(ctx, id) {

@@ -10,6 +10,7 @@ import { hiddenFrom } from '../people/blocks.js';
 import { EVERYWHERE, inCellsOf } from './area.js';
 import { filterConditions, isUnexpired } from './conditions.js';
 import { matchText, inRegionsOf } from './matchText.js';
+import { readBatches } from './spans.js';
 import { TOTALLED, totalsOf } from './totals.js';
 
 const NOTHING = trusted('1 = 0');
@@ -64,11 +65,21 @@ export function fromWhere({ filters, conditions, lead, span }, area, ...more) {
 }
 
 export async function countIn(ctx, selection, area) {
-  const [{ total }] = await runStatement(
-    ctx,
-    selection.hasTotals && area === EVERYWHERE
-      ? piece`select coalesce(sum(count), 0) as total from ${totalsOf(ctx, selection)}`
-      : piece`select count(*) as total ${fromWhere(selection, area)}`,
-  );
+  if (selection.hasTotals && area === EVERYWHERE) {
+    const [{ total }] = await runStatement(
+      ctx,
+      piece`select coalesce(sum(count), 0) as total from ${totalsOf(ctx, selection)}`,
+    );
+    return total;
+  }
+  let total = 0;
+  await readBatches(ctx, selection, area, async span => {
+    const [{ count }] = await runStatement(
+      ctx,
+      piece`select count(*) as count ${fromWhere(span, area)}`,
+    );
+    total += count;
+    return count;
+  });
   return total;
 }
