@@ -13,6 +13,8 @@ import pg from 'pg';
 import { MINUTE } from '../../rules/limits.js';
 
 const MAPPED_BYTES = 2 ** 31;
+// SQLite maps at most 2 GB, and the newest listings lie at the file's end.
+const CACHED_KILOBYTES = 2 ** 16;
 const KEPT_LOG_BYTES = 2 ** 26;
 // A new connection plans every statement again, and is slow until it has mapped the shared buffers.
 const KEPT_IDLE_MS = 30 * MINUTE;
@@ -38,6 +40,7 @@ function sqliteDialect(dataDir) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma(`mmap_size = ${MAPPED_BYTES}`);
+  database.pragma(`cache_size = -${CACHED_KILOBYTES}`);
   // A rebuild of the search tables would otherwise leave a log as large as they are.
   database.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
   const statements = new LRUCache({
