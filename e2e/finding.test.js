@@ -227,3 +227,14 @@ test('an empty Feed starts a Wanted listing with its category and place', async 
     ['wanted', 'wing', 25, 'Perth'],
   );
 });
+
+test('with no place chosen, a card names its own, cut to fit', async () => {
+  const name = 'Playa de la Laguna de los Siete Colores, Bacalar';
+  const location = { name, lat: 18.68, lng: -88.39 };
+  await publish({ title: 'Kite by the lagoon', location });
+  const page = await app.open();
+  const found = card(page, 'Kite by the lagoon');
+  const label = await found.getByText(name).boundingBox();
+  const edge = await found.boundingBox();
+  assert.ok(label.x + label.width <= edge.x + edge.width);
+});

@@ -30,6 +30,7 @@ export default function Badge({ label, count, tone, icon, round, style }) {
         color="onFill"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
       >
         {label ?? (count > 99 ? '99+' : count)}
       </Text>

@@ -10,6 +10,7 @@ export default themedStyles(({ radius, space }) => ({
     paddingVertical: space.xxs,
     borderRadius: radius.sm,
   },
+  label: { flexShrink: 1 },
   round: { borderRadius: radius.round },
   count: {
     minWidth: 18,

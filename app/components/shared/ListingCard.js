@@ -25,8 +25,9 @@ function ListingCard({ listing, note, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenListing();
-  const { type, status, distanceKm, owner } = listing;
+  const { type, status, distanceKm, location, owner } = listing;
   const isBusiness = owner && owner.kind !== 'rider';
+  const hasDistance = Number.isFinite(distanceKm);
 
   return (
     <Touchable
@@ -61,14 +62,13 @@ function ListingCard({ listing, note, style }) {
         ) : (
           <Badge label={t(`common.status.${status}`)} />
         )}
-        {Number.isFinite(distanceKm) && (
-          <Badge
-            round
-            tone="scrim"
-            icon="location"
-            label={format.distance(distanceKm)}
-          />
-        )}
+        <Badge
+          round
+          tone="scrim"
+          icon="location"
+          label={hasDistance ? format.distance(distanceKm) : location.name}
+          style={!hasDistance && styles.placeName}
+        />
       </View>
     </Touchable>
   );

@@ -17,6 +17,7 @@ export default themedStyles(({ colors, radius, shadow, space }) => ({
     justifyContent: 'space-between',
     gap: space.xxs,
   },
+  placeName: { maxWidth: '61%' },
   texts: {
     gap: 1,
     paddingHorizontal: 10,
