@@ -75,6 +75,18 @@ describe('search', () => {
     await button(page, 'Message').waitFor();
   });
 
+  test('a named place that has the gear is offered, not called no match', async () => {
+    const seller = await app.server.signUp();
+    const location = { name: 'Dakhla', lat: 23.71, lng: -15.93 };
+    await seller.publish({ title: 'Core XR 8m', size: '8', location });
+    const page = await open({ place: undefined });
+    await searchFor(page, '8m kite dakhla');
+    await page.getByRole('heading', { name: 'Looking near Dakhla?' }).waitFor();
+    assert.equal(await page.getByText('No match').count(), 0);
+    await button(page, '“8m kite” near Dakhla').click();
+    await expectTitles(page, ['Core XR 8m']);
+  });
+
   test('without a place there is no sort by distance', async () => {
     const page = await open({ place: undefined });
     await button(page, /^Sort by/).click();

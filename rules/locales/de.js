@@ -411,6 +411,7 @@ export default {
     },
     noMatch: {
       title: 'Nichts passt zu deiner Suche',
+      foundNear: 'Suchst du bei {{place}}?',
       within: 'Kein Treffer im Umkreis von {{radius}} um {{place}}.',
       anywhere:
         'Weltweit kein Treffer. Mit einem Gesuch erfährst du, wenn etwas auftaucht.',

@@ -397,6 +397,7 @@ export default {
     },
     noMatch: {
       title: 'Nothing fits your search',
+      foundNear: 'Looking near {{place}}?',
       within: 'No match within {{radius}} of {{place}}.',
       anywhere:
         'No match anywhere. With a Wanted listing, you hear when one turns up.',

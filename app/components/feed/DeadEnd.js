@@ -25,8 +25,11 @@ const widerRadii = (byRadius, radius) =>
 
 const BROAD_FILTERS = ['category', 'type', 'sort'];
 
-/** Stands where a search found nothing, and offers the ways on. `children` follow the wider radii. */
-export default function DeadEnd({ filters, children }) {
+/**
+ * Stands where a search found nothing, and offers the ways on. `children` follow the wider radii.
+ * `foundNear` is a place that the search names and that has what it asks for.
+ */
+export default function DeadEnd({ filters, foundNear, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
@@ -41,6 +44,22 @@ export default function DeadEnd({ filters, children }) {
     name => !BROAD_FILTERS.includes(name),
   );
   const texts = isNarrowed ? 'feed.noMatch' : 'feed.empty';
+  const nothingFound = {
+    title: t(`${texts}.title`),
+    text: place
+      ? t(`${texts}.within`, {
+          radius: format.radius(emptyKm),
+          place: place.name,
+        })
+      : t(`${texts}.anywhere`),
+  };
+  const message = foundNear
+    ? {
+        icon: 'location-outline',
+        title: t('feed.noMatch.foundNear', { place: foundNear.name }),
+      }
+    : nothingFound;
+  const hasBetterWay = Boolean(foundNear) || wider.length > 0 || isLoading;
   const post = type =>
     startPost(
       listingFromSearch(type, filters, {
@@ -52,18 +71,7 @@ export default function DeadEnd({ filters, children }) {
     );
 
   return (
-    <EmptyState
-      category={filters.category?.[0]}
-      title={t(`${texts}.title`)}
-      text={
-        place
-          ? t(`${texts}.within`, {
-              radius: format.radius(emptyKm),
-              place: place.name,
-            })
-          : t(`${texts}.anywhere`)
-      }
-    >
+    <EmptyState category={filters.category?.[0]} {...message}>
       {wider.map((km, index) => (
         <Button
           key={km}
@@ -94,7 +102,7 @@ export default function DeadEnd({ filters, children }) {
       )}
       <View style={styles.posting}>
         <Button
-          variant={wider.length > 0 || isLoading ? 'secondary' : 'primary'}
+          variant={hasBetterWay ? 'secondary' : 'primary'}
           icon="megaphone-outline"
           title={t('feed.empty.postWanted')}
           onPress={() => post('wanted')}

@@ -1,10 +1,20 @@
 import { View } from 'react-native';
 import { useListings } from '../../hooks/useListingSearch';
+import { usePlaceInSearch } from '../../hooks/usePlaceInSearch';
 import DeadEnd from '../feed/DeadEnd';
 import { ListingGrid } from '../shared';
 import OtherSearches from './OtherSearches';
 import useStyles from './Results.styles';
 import ResultsBar from './ResultsBar';
+
+function NoResults({ filters, keepsCategory }) {
+  const offer = usePlaceInSearch(filters);
+  return (
+    <DeadEnd filters={filters} foundNear={offer?.count > 0 && offer.place}>
+      <OtherSearches filters={filters} keepsCategory={keepsCategory} />
+    </DeadEnd>
+  );
+}
 
 /** The cards that `filters` find, under `children` and the bar with their number. */
 export default function Results({ filters, facets, keepsCategory, children }) {
@@ -26,11 +36,7 @@ export default function Results({ filters, facets, keepsCategory, children }) {
           />
         </View>
       }
-      empty={
-        <DeadEnd filters={filters}>
-          <OtherSearches filters={filters} keepsCategory={keepsCategory} />
-        </DeadEnd>
-      }
+      empty={<NoResults filters={filters} keepsCategory={keepsCategory} />}
     />
   );
 }
