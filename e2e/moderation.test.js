@@ -44,8 +44,10 @@ test('check 12: three reports hide a listing, and a moderator restores it', asyn
   await button(page, 'Back').click();
   await page.getByText('No gear here yet').waitFor();
 
+  await owner.patch(`/listings/${id}`, { description: 'Cash on pick-up' });
   await signInToConsole(page);
   await page.getByRole('heading', { name: 'Kite <b>cheap</b>' }).waitFor();
+  await cardOf(page, 'Edited since').getByText('Cash on pick-up').waitFor();
   await screenshot(page, 'console');
   await button(page, 'Restore listing').click();
   await page.getByText('No open reports.').waitFor();

@@ -1240,6 +1240,7 @@ export default {
       },
       counts: 'Ereignisse: {{events}} · Geräte: {{devices}}',
       codeSent: 'Gib den Code ein, den wir an {{email}} geschickt haben.',
+      edited: 'Inzwischen bearbeitet. Jetzt steht dort:',
       openListing: 'Anzeige öffnen',
       openProfile: 'Profil öffnen',
       more: 'Mehr anzeigen',

@@ -1200,6 +1200,7 @@ export default {
       },
       counts: 'Events: {{events}} · Devices: {{devices}}',
       codeSent: 'Enter the code we sent to {{email}}.',
+      edited: 'Edited since. It now reads:',
       openListing: 'Open listing',
       openProfile: 'Open profile',
       more: 'Show more',

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { PAGE_SIZE } from '../../rules/limits.js';
 import { formatPrice } from '../../rules/money/formatPrice.js';
 import { messagePhotoUrl } from '../chat/messages.js';
 import { cutPage, readCursor } from '../db/paging.js';
 import { isoTime } from '../db/values.js';
 import { photoUrl } from '../media/uploads.js';
+import { copyOfListing } from './targets.js';
 
 const REPORTS_SHOWN = 50;
 
@@ -44,24 +46,49 @@ const VIEWS = {
 
 export const CASE_VIEWS = Object.keys(VIEWS);
 
-function presentCopy(report, t) {
+const presentCopy = (copy, photoUrls, t) => ({
+  title: copy.title,
+  text: copy.text,
+  details: [
+    copy.price && formatPrice(copy.price, copy.currency, t.lng),
+    copy.category && t(`gear.category.${copy.category}`),
+    ...copy.details,
+  ].filter(Boolean),
+  photoUrls,
+});
+
+function reportedCopy(report, t) {
   const copy = JSON.parse(report.copy);
   // A dismissed report keeps no photo alive.
   const photoKeys = report.state === 'dismissed' ? [] : copy.photoKeys;
-  return {
-    title: copy.title,
-    text: copy.text,
-    details: [
-      copy.price && formatPrice(copy.price, copy.currency, t.lng),
-      copy.category && t(`gear.category.${copy.category}`),
-      ...copy.details,
-    ].filter(Boolean),
-    photoUrls: photoKeys.map(key =>
-      report.target_type === 'message'
-        ? messagePhotoUrl(report.target_id)
-        : photoUrl(key),
-    ),
-  };
+  const photoUrls = photoKeys.map(key =>
+    report.target_type === 'message'
+      ? messagePhotoUrl(report.target_id)
+      : photoUrl(key),
+  );
+  return presentCopy(copy, photoUrls, t);
+}
+
+/** A listing as it stands, or null if it is deleted or its latest report saw it so. */
+async function editedCopy(db, listingId, latestReport, t) {
+  const listing = await db
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', listingId)
+    .where('status', '!=', 'deleted')
+    .executeTakeFirst();
+  if (!listing) {
+    return null;
+  }
+  const copy = copyOfListing(listing);
+  const reported = latestReport ? JSON.parse(latestReport.copy) : {};
+  return isDeepStrictEqual(reported, { ...reported, ...copy })
+    ? null
+    : presentCopy(
+        copy,
+        copy.photoKeys.map(key => photoUrl(key)),
+        t,
+      );
 }
 
 // A user may have been suspended over any of their listings or messages.
@@ -83,7 +110,11 @@ async function presentCase({ db }, view, row, t) {
   return {
     targetType: row.target_type,
     targetId: String(row.target_id),
-    listing: row.status && { title: row.title, status: row.status },
+    listing: row.status && {
+      title: row.title,
+      status: row.status,
+      edited: await editedCopy(db, row.target_id, reports[0], t),
+    },
     author: {
       id: String(row.author_id),
       displayName: row.display_name,
@@ -97,7 +128,7 @@ async function presentCase({ db }, view, row, t) {
       note: report.note,
       state: report.state,
       createdAt: isoTime(report.created_at),
-      copy: presentCopy(report, t),
+      copy: reportedCopy(report, t),
     })),
   };
 }

@@ -155,6 +155,21 @@ test('a report keeps the text and photos that the owner then replaces', async ()
   assert.equal(await statusOf(server.visitor, 'GET', photos[0].url), 200);
 });
 
+test('a case shows what the owner made of a hidden listing', async () => {
+  const { owner, id, path } = await posted();
+  const edited = async () => (await caseOf('listing', id)).listing.edited;
+  await report(riders.slice(0, 3), path);
+  assert.equal(await edited(), null);
+
+  const photo = await owner.upload();
+  await owner.patch(path, { description: 'Pay first', photos: [photo] });
+  const { text, photoUrls } = await edited();
+  assert.deepEqual([text, photoUrls], ['Pay first', [photo.url]]);
+
+  await owner.delete(path);
+  assert.equal(await edited(), null);
+});
+
 test('a dismissed report lets go of its photos', async () => {
   const { owner, id, path, photos } = await posted();
   await report([riders[0]], path);

@@ -8,28 +8,24 @@ const COPY_VERSION = 1;
 const findRow = ({ db }, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
+/** What a moderator judges of a `listings` row. */
+export const copyOfListing = listing => ({
+  title: listing.title,
+  text: listing.description,
+  category: listing.category,
+  price: listing.price,
+  currency: listing.currency,
+  details: [listing.brand, listing.model, listing.size, listing.place_name],
+  photoKeys: JSON.parse(listing.photos).map(photo => photo.key),
+});
+
 // For each kind of target: where it is stored, who made it, and its copy if the viewer may see it.
 const KINDS = {
   listing: {
     table: 'listings',
     authorColumn: 'owner_id',
-    async copy(tx, { id }, viewerId) {
-      const listing = await openListing(tx, id, viewerId);
-      return {
-        title: listing.title,
-        text: listing.description,
-        category: listing.category,
-        price: listing.price,
-        currency: listing.currency,
-        details: [
-          listing.brand,
-          listing.model,
-          listing.size,
-          listing.place_name,
-        ],
-        photoKeys: JSON.parse(listing.photos).map(photo => photo.key),
-      };
-    },
+    copy: async (tx, { id }, viewerId) =>
+      copyOfListing(await openListing(tx, id, viewerId)),
   },
   user: {
     table: 'users',

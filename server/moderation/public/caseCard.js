@@ -135,6 +135,10 @@ export function caseCard(item, onDecided) {
     ),
     el('h2', {}, heading),
     versions(reports, heading),
+    listing?.edited && [
+      el('h3', {}, t('report.console.edited')),
+      copyBlock(listing.edited, heading),
+    ],
     isActive && links(item),
     form(
       'stack',

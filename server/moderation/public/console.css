@@ -7,6 +7,10 @@ h2 {
   font-size: 1.1rem;
 }
 
+h3 {
+  font-size: 1rem;
+}
+
 fieldset {
   min-width: 0;
   padding: 0;
