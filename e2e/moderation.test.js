@@ -89,8 +89,9 @@ test('a moderator clears a queue of listing, profile and message reports', async
   await button(rude, 'Suspend user').click();
   await told(page, 'User suspended: Pat Pest');
   await button(page, 'Dismiss reports').click();
-  await page.getByText('No open reports.').waitFor();
   await told(page, 'Reports dismissed: Sam Seller');
+  await page.getByText('No open reports.').waitFor();
+  await page.getByText('Reports dismissed').waitFor({ state: 'hidden' });
   assert.equal((await seller.get(`/listings/${listing.id}`)).status, 'hidden');
   assert.equal((await pest.call('GET', '/me')).status, 401);
 

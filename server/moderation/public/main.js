@@ -3,6 +3,8 @@ import { caseCard } from './caseCard.js';
 import { el, form, nameOf, t, timeOf } from './dom.js';
 import { signInForm } from './signIn.js';
 
+const OUTCOME_MS = 4000;
+
 function logEntry(entry) {
   const who = entry.moderator
     ? nameOf(entry.moderator.email)
@@ -34,12 +36,20 @@ const usageEntry = ({ name, screen, count, devices }) =>
   );
 
 const outcome = el('p', { role: 'status' });
+let outcomeTimer;
+
+// It floats over the next case's buttons, so it must not stay.
+function tell(text) {
+  clearTimeout(outcomeTimer);
+  outcome.textContent = text;
+  outcomeTimer = setTimeout(() => outcome.replaceChildren(), OUTCOME_MS);
+}
 
 /** Takes one case away, and leaves the others with their notes and place on the page. */
 async function onDecided(card, text) {
   const next = card.nextElementSibling;
   card.remove();
-  outcome.textContent = text;
+  tell(text);
   next?.focus({ preventScroll: true });
   if (!document.querySelector('article')) {
     await showView();
