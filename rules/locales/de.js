@@ -36,6 +36,7 @@ export default {
       active: 'Aktiv',
       paused: 'Pausiert',
       sold: 'Verkauft',
+      sold_wanted: 'Gefunden',
       expired: 'Abgelaufen',
       hidden: 'In Prüfung',
       deleted: 'Gelöscht',

@@ -35,6 +35,7 @@ export default {
       active: 'Active',
       paused: 'Paused',
       sold: 'Sold',
+      sold_wanted: 'Found',
       expired: 'Expired',
       hidden: 'Under review',
       deleted: 'Deleted',

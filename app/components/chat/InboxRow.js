@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { Avatar, Badge, ListingThumb, Text, Touchable } from '../shared';
+import {
+  Avatar,
+  Badge,
+  ListingThumb,
+  StatusBadge,
+  Text,
+  Touchable,
+} from '../shared';
 import useStyles from './InboxRow.styles';
 import { dayLabel, isSameDay, nameOf, previewOf, subjectOf } from './labels';
-import StatusBadge from './StatusBadge';
 
 const PICTURE_SIZE = 60;
 

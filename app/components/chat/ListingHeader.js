@@ -1,9 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, ListingThumb, Price, Text, Touchable } from '../shared';
+import {
+  Icon,
+  ListingThumb,
+  Price,
+  StatusBadge,
+  Text,
+  Touchable,
+} from '../shared';
 import useStyles from './ListingHeader.styles';
-import StatusBadge from './StatusBadge';
 
 /** What a conversation is about. An `action` stands at its right. */
 export default function ListingHeader({ listing, action }) {

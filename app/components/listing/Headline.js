@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { unbroken } from '../../utils/gearText';
-import { Badge, Icon, Price, Text } from '../shared';
+import { Badge, Icon, Price, StatusBadge, Text } from '../shared';
 import useStyles from './Headline.styles';
 
 /** Price, title, state, and where and when it was posted. */
@@ -10,7 +10,7 @@ export default function Headline({ listing }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { type, status, distanceKm } = listing;
+  const { type, distanceKm } = listing;
   const whereAndWhen = [
     listing.location.name,
     Number.isFinite(distanceKm) && format.distance(distanceKm),
@@ -49,9 +49,7 @@ export default function Headline({ listing }) {
           )}
         </View>
         <View style={styles.badges}>
-          {status !== 'active' && (
-            <Badge label={t(`common.status.${status}`)} />
-          )}
+          <StatusBadge listing={listing} />
           <Badge tone={type} label={t(`gear.type.${type}`)} />
         </View>
       </View>

@@ -3,7 +3,14 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenListing } from '../../hooks/useListingCache';
 import { sizeText } from '../../utils/gearText';
-import { Badge, IconButton, ListingThumb, Price, Text } from '../shared';
+import {
+  Badge,
+  IconButton,
+  ListingThumb,
+  Price,
+  StatusBadge,
+  Text,
+} from '../shared';
 import useStyles, { THUMB_SIZE } from './MyListings.styles';
 import OwnRow from './OwnRow';
 
@@ -42,12 +49,7 @@ export default function OwnListingRow({ listing, onActions }) {
         {type === 'wanted' && (
           <Badge label={t('gear.type.wanted')} tone="wanted" />
         )}
-        {status !== 'active' && (
-          <Badge
-            label={t(`common.status.${status}`)}
-            tone={STATUS_TONES[status]}
-          />
-        )}
+        <StatusBadge listing={listing} tone={STATUS_TONES[status]} />
       </View>
       <Text variant="small">{note.filter(Boolean).join(' · ')}</Text>
     </OwnRow>

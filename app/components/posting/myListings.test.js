@@ -145,6 +145,15 @@ test('with no enquiries, marking sold does not ask who bought it', async () => {
   await screen.findByText('Marked as sold.');
 });
 
+test('a Wanted listing that is marked found is not called sold', async () => {
+  listing = await seller.publish({ type: 'wanted' });
+  await openListing();
+  await press(/Mark found$/);
+  await press('Close listing');
+  await screen.findByText('Found');
+  expect(screen.queryByText('Sold')).toBeNull();
+});
+
 test('at the limit of active listings, the form leads to My listings', async () => {
   await seller.publish();
   await launchApp({ user: seller });

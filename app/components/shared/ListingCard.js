@@ -9,6 +9,7 @@ import useStyles from './ListingCard.styles';
 import ListingThumb from './ListingThumb';
 import Price from './Price';
 import { Skeleton } from './States';
+import StatusBadge from './StatusBadge';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -60,7 +61,7 @@ function ListingCard({ listing, note, style }) {
         {status === 'active' ? (
           <Badge tone={type} label={t(`gear.type.${type}`)} />
         ) : (
-          <Badge label={t(`common.status.${status}`)} />
+          <StatusBadge listing={listing} />
         )}
         <Badge
           round

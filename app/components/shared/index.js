@@ -33,6 +33,7 @@ export { default as Select } from './Select';
 export { default as SignInPrompt } from './SignInPrompt';
 export { default as Spinner } from './Spinner';
 export { EmptyState, ErrorState, LoadingState, Skeleton } from './States';
+export { default as StatusBadge } from './StatusBadge';
 export { default as Text } from './Text';
 export { default as TextField } from './TextField';
 export { default as Touchable } from './Touchable';
