@@ -38,7 +38,7 @@ export default {
       sold: 'Verkauft',
       sold_wanted: 'Gefunden',
       expired: 'Abgelaufen',
-      hidden: 'In Prüfung',
+      hidden: 'Verborgen',
       deleted: 'Gelöscht',
     },
     ago: {
@@ -746,7 +746,7 @@ export default {
       refused_other: '{{count}} Entwürfe wurden nicht angenommen.',
       show: 'Ansehen',
       hiddenText:
-        'Diese Anzeigen wurden gemeldet und bleiben verborgen, bis die Moderation sie geprüft hat.',
+        'Diese Anzeigen wurden gemeldet und sind verborgen. In jeder steht der Grund und ob die Moderation entschieden hat.',
     },
   },
   picker: {

@@ -37,7 +37,7 @@ export default {
       sold: 'Sold',
       sold_wanted: 'Found',
       expired: 'Expired',
-      hidden: 'Under review',
+      hidden: 'Hidden',
       deleted: 'Deleted',
     },
     ago: {
@@ -719,7 +719,7 @@ export default {
       refused_other: '{{count}} drafts were not accepted.',
       show: 'Show',
       hiddenText:
-        'These were reported, and are hidden until a moderator has looked at them.',
+        'These were reported and are hidden. Open one to see why, and whether a moderator has decided.',
     },
   },
   picker: {

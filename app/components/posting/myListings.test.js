@@ -121,7 +121,8 @@ test('a reported listing is under review, says why, and cannot be brought back',
   await reportThrice();
   await openProfile();
   await choose('Under review (1)');
-  screen.getByText(/hidden until a moderator has looked/);
+  screen.getByText(/reported and are hidden/);
+  await screen.findByText('Hidden');
   await press(`Actions for ${TITLE}`);
   await screen.findByRole('button', { name: /Edit$/ });
   expect(
