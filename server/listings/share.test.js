@@ -42,6 +42,20 @@ test('a Wanted listing needs no photo or price', async () => {
   assert.equal(tagOf(page, 'image'), undefined);
 });
 
+test('a closed listing says so in place of its price', async () => {
+  const summaries = {
+    sell: 'Sold · Good · Tarifa',
+    wanted: 'Found · Wanted · Tarifa',
+  };
+  for (const [type, summary] of Object.entries(summaries)) {
+    const { id } = await owner.publish({ type, price: 60000 });
+    await owner.patch(`/listings/${id}`, { status: 'sold' });
+    const { page } = await open(`/l/${id}`);
+    assert.equal(tagOf(page, 'description'), summary);
+    assert.doesNotMatch(page, /€600/);
+  }
+});
+
 test('what a visitor may not open has no page', async () => {
   const { id } = await owner.publish({ title: 'Resting kite' });
   await owner.patch(`/listings/${id}`, { status: 'paused' });

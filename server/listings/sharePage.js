@@ -41,9 +41,11 @@ function priceOf({ price, currency, type }, t) {
 
 /** For a listing as a visitor gets it. */
 export function listingPage(ctx, t, listing) {
-  const price = priceOf(listing, t);
+  const offer =
+    listing.status === 'sold'
+      ? t('common.status.sold', { context: listing.type })
+      : priceOf(listing, t);
   const facts = joined(
-    listing.status === 'sold' && t('common.status.sold'),
     listing.type === 'wanted' && t('gear.type.wanted'),
     listing.size,
     listing.condition && t(`gear.condition.${listing.condition}`),
@@ -52,9 +54,9 @@ export function listingPage(ctx, t, listing) {
   return sharePage(ctx, t, {
     path: `l/${listing.id}`,
     title: listing.title,
-    summary: joined(price, facts),
+    summary: joined(offer, facts),
     photo: listing.photos[0]?.url,
-    details: html`${price && html`<p class="price">${price}</p>`}
+    details: html`${offer && html`<p class="price">${offer}</p>`}
       <p class="muted">${facts}</p>`,
   });
 }
