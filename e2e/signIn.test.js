@@ -43,6 +43,16 @@ for (const look of ['light', 'dark']) {
   });
 }
 
+test('address and code are typed without a tap on their fields', async () => {
+  const page = await app.open();
+  await button(page, 'Post').click();
+  await button(page, 'Send code').waitFor();
+  await page.keyboard.type('keys@test.example\n');
+  await page.getByText('we sent to keys@test.example').waitFor();
+  await page.keyboard.type('000000');
+  await page.getByLabel('Display name').waitFor();
+});
+
 test('an unreachable server offers a retry and keeps the address', async () => {
   const page = await app.open({ path: 'sign-in' });
   await page.route('**/auth/code/request', route => route.abort(), {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { codeRequestSchema } from '../../../rules/schemas/account';
 import { useSessionStore } from '../../context/session';
 import { useRequestCode } from '../../hooks/useSignIn';
+import { useSocialProviders } from '../../hooks/useSocialProviders';
 import { schemaResolver, showRefusal } from '../../utils/forms';
 import SocialButtons from '../settings/SocialButtons';
 import { Banner, Button, FormTextField } from '../shared';
@@ -12,6 +13,7 @@ export default function EmailStep({ email: typedBefore, onSent, onSignedIn }) {
   const { t } = useTranslation();
   const expired = useSessionStore(session => session.expired);
   const request = useRequestCode();
+  const { providers } = useSocialProviders();
   const form = useForm({
     defaultValues: { email: typedBefore },
     resolver: schemaResolver(codeRequestSchema),
@@ -34,6 +36,8 @@ export default function EmailStep({ email: typedBefore, onSent, onSignedIn }) {
         name="email"
         label={t('auth.email.label')}
         hint={t('auth.email.hint')}
+        // The keyboard would cover the providers' buttons.
+        autoFocus={providers.length === 0}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
