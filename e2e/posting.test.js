@@ -203,3 +203,44 @@ test('a rider’s true position is never sent as a listing’s place or a home s
   );
   assert.doesNotMatch(bodies.join(), /36\.0173|5\.6098/);
 });
+
+const OFFLINE_WAYS_TO_A_PLACE = {
+  async 'Where I am now'(page) {
+    await button(page, 'Post').click();
+    await page.getByRole('button', { name: /^Location:/ }).click();
+    await page.getByRole('button', { name: /^Where I am now/ }).click();
+  },
+  async 'Near me'(page) {
+    await button(page, 'Near me').click();
+    await page
+      .getByRole('button', { name: /^Change place: Near me/ })
+      .waitFor();
+    await button(page, 'Post').click();
+  },
+};
+
+for (const [way, openFormHere] of Object.entries(OFFLINE_WAYS_TO_A_PLACE)) {
+  test(`offline, “${way}” is posted under the name of the nearest place`, async () => {
+    const position = { lat: 54.4512, lng: 11.0534 };
+    const rider = await app.server.signUp();
+    const page = await app.open({ user: rider, geolocation: position });
+    await button(page, 'Near me').waitFor();
+    await page.context().setOffline(true);
+    await openFormHere(page);
+    await button(page, `Location: ${way}`).waitFor();
+    await addPhotos(page, 1);
+    await describeKite(page);
+    await button(page, 'Publish').click();
+    await page.getByText('It will post when you are online').waitFor();
+
+    await page.context().setOffline(false);
+    await page.getByText('is now online').waitFor();
+    const point = snapToGrid(position);
+    const nearest = await rider.get('/places/nearest', point);
+    const [{ location }] = await rider.getAll('/me/listings');
+    assert.deepEqual(
+      [location.name, location.lat, location.lng],
+      [nearest.name, point.lat, point.lng],
+    );
+  });
+}

@@ -17,6 +17,7 @@ const TYPED_FIELDS = [
 /**
  * The form's values for any of a listing's fields. A photo is `{key, thumbUrl}` if the listing
  * has it already, and `{path}` on the device. A null `currency` follows the place.
+ * An `unnamed` location is a position taken offline, whose name is only a label for the form.
  */
 export function valuesOf(listing) {
   const { location, price, currency } = listing;
@@ -45,6 +46,7 @@ export function valuesOf(listing) {
           lat: location.lat,
           lng: location.lng,
           countryCode: location.countryCode,
+          ...(location.unnamed && { unnamed: true }),
         }
       : null,
     radius: listing.radius ?? DEFAULT_WANTED_RADIUS_KM,

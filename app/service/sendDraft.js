@@ -5,6 +5,7 @@ import { currentUserId } from '../context/session';
 import { api } from './api';
 import { uploadDraftPhoto } from './draftPhotos';
 import { discardDraft, updateDraft } from './drafts';
+import { serverPlaceSearch } from './placeSearch';
 import { listingKey, queryClient, refreshListings } from './queryClient';
 import { track } from './usage';
 
@@ -34,11 +35,24 @@ async function submit({ id, listingId, clientId, values, keys, ...draft }) {
     : listing;
 }
 
+async function namePlace({ id, values }) {
+  const { lat, lng } = values.location;
+  const { name, countryCode } = await serverPlaceSearch.nearest({ lat, lng });
+  if (draftById(id)?.values === values) {
+    const location = { name, lat, lng, countryCode };
+    await updateDraft(id, { values: { ...values, location } });
+  }
+}
+
 /** Gives the listing, or null if the poster took the draft back meanwhile. */
 async function deliver(id) {
   let keysRenewed = false;
   while (mayGo(id)) {
     const draft = draftById(id);
+    if (draft.values.location.unnamed) {
+      await namePlace(draft);
+      continue;
+    }
     const [path] = unsentPaths(draft);
     if (path) {
       await uploadDraftPhoto(id, path).catch(error => {

@@ -568,6 +568,8 @@ export default {
       },
       location: 'Ort',
       choosePlace: 'Ort wählen',
+      unnamedHint:
+        'Andere sehen später den Namen des nächsten Orts und nur einen ungefähren Punkt.',
       locationHint: 'Andere sehen diesen Namen und nur einen ungefähren Punkt.',
       radius: 'Suchen im Umkreis von',
       radiusHint: 'Wir melden dir passendes Material in diesem Umkreis.',

@@ -550,6 +550,8 @@ export default {
       },
       location: 'Location',
       choosePlace: 'Choose a place',
+      unnamedHint:
+        'Others will see the nearest place’s name and only an approximate point.',
       locationHint: 'Others see this name and only an approximate point.',
       radius: 'Look within',
       radiusHint: 'We tell you about matching gear this far from the place.',

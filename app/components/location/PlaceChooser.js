@@ -10,7 +10,7 @@ import PlaceFinder from './PlaceFinder';
 import PlaceRow from './PlaceRow';
 import PositionRow, { PositionProblem } from './PositionRow';
 
-function Choices({ title, initial, exact, onChoose, onClose }) {
+function Choices({ title, initial, exact, allowUnnamed, onChoose, onClose }) {
   const { t } = useTranslation();
   const home = useMe()?.homeSpot;
   const { place: activePlace } = useActivePlace();
@@ -18,6 +18,16 @@ function Choices({ title, initial, exact, onChoose, onClose }) {
   const [unnamed, setUnnamed] = useState(false);
   const choose = ({ name, lat, lng, countryCode }) =>
     onChoose({ name, lat, lng, countryCode });
+
+  function choosePosition(place) {
+    if (!place.unnamed) {
+      choose(place);
+    } else if (allowUnnamed) {
+      onChoose({ ...place, name: t('place.myPosition') });
+    } else {
+      setUnnamed(true);
+    }
+  }
 
   return (
     <PlaceFinder
@@ -34,9 +44,7 @@ function Choices({ title, initial, exact, onChoose, onClose }) {
               title={t('place.myPosition')}
               subtitle={t(exact ? 'place.exact' : 'place.rounded')}
               position={position}
-              onFound={place =>
-                place.unnamed ? setUnnamed(true) : choose(place)
-              }
+              onFound={choosePosition}
             />
             {home && (
               <PlaceRow

@@ -20,7 +20,11 @@ export default function PlaceFields({ values, errors, change, anchor }) {
       <Card style={styles.section}>
         <Field
           label={label}
-          hint={t('post.form.locationHint')}
+          hint={t(
+            values.location?.unnamed
+              ? 'post.form.unnamedHint'
+              : 'post.form.locationHint',
+          )}
           error={errors.location}
         >
           <Row
@@ -45,6 +49,7 @@ export default function PlaceFields({ values, errors, change, anchor }) {
         )}
       </Card>
       <PlaceChooser
+        allowUnnamed
         visible={choosing}
         title={label}
         initial={values.location}
