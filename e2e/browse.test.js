@@ -49,6 +49,11 @@ describe('browsing by category', () => {
     }
   });
 
+  test('sizes have a decimal comma in German', async () => {
+    const page = await open('browse/wing', { locale: 'de-DE' });
+    assert.match(await chip(page, /^4–4/).innerText(), /^4–4,9/);
+  });
+
   test('three taps find a recent 9 to 10 m kite within 50 km', async () => {
     const page = await open('');
     await button(page, 'Browse').click();

@@ -1,9 +1,13 @@
 import { CHOICES, NAME_FILTERS } from '../../rules/filters';
 import { CATALOGUE, FACTS } from '../../rules/gear/catalogue';
+import { withLocalDecimals } from './gearText';
 
 const BANDS = new Map(
   Object.values(CATALOGUE).flatMap(({ sizeBands, unit }) =>
-    sizeBands.map(band => [band.id, { ...band, unit }]),
+    sizeBands.map(band => [
+      band.id,
+      { ...band, unit, label: withLocalDecimals(band.label) },
+    ]),
   ),
 );
 

@@ -21,7 +21,7 @@ function roughly(minor, currency) {
 
 // On Hermes each toLocaleString builds a native formatter, and every card shows a distance.
 const numberFormats = new Map();
-function numberFormatOf(locale) {
+export function numberFormatOf(locale) {
   if (!numberFormats.has(locale)) {
     const formatter = new Intl.NumberFormat(locale);
     numberFormats.set(locale, value => formatter.format(value));

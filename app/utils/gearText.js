@@ -1,4 +1,6 @@
 import { readSize } from '../../rules/gear/readSize';
+import { locale } from '../config/i18n';
+import { numberFormatOf } from './format';
 
 export const UNIT = 'm²|m2|qm|sqm|m|cm²|cm2|cm|mm|l';
 
@@ -13,11 +15,15 @@ export const unbroken = text =>
     .replace(BEFORE_UNIT, '$1\u00a0')
     .replace(LENGTH_BY_WIDTH, '$1\u00a0$2\u00a0');
 
+/** A size from the catalogue, with the reader's decimal mark: "4,5 m²". */
+export const withLocalDecimals = label =>
+  label.replace(/\d+\.\d+/g, number => numberFormatOf(locale)(Number(number)));
+
 /** A listing's size with its unit: "12" is "12 m²". What says more than one size stays as typed. */
 export function sizeText({ category, size }) {
   const label = JUST_MEASURES.test(size) && readSize(category, size)?.label;
   const typedNumbers = size?.replace(/m2$/i, '').match(NUMBER);
   return label && label.match(NUMBER).length === typedNumbers.length
-    ? label
+    ? withLocalDecimals(label)
     : size;
 }
