@@ -5,7 +5,7 @@ import Standing from './Standing';
 export default function PosterCard({ listing: { owner } }) {
   return (
     <PersonCard user={owner} action={<FollowButton user={owner} />}>
-      <Standing user={owner} />
+      <Standing twoLines user={owner} />
     </PersonCard>
   );
 }

@@ -53,7 +53,7 @@ function ListingCard({ listing, note, style }) {
         </Text>
         {Boolean(note) && (
           <Text variant="small" weight="600" color="success" numberOfLines={2}>
-            {note}
+            {unbroken(note)}
           </Text>
         )}
       </View>
