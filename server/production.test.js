@@ -7,6 +7,7 @@ import WebSocket from 'ws';
 import { VERSION } from './config.js';
 import { signUpByMail } from './testing/client.js';
 import { freePort } from './testing/freePort.js';
+import { POSTGRES } from './testing/harness.js';
 import { openMailbox, productionSettings } from './testing/mailbox.js';
 import {
   refuse,
@@ -20,8 +21,6 @@ import {
   withDatabase,
   withServer,
 } from './testing/storage.js';
-
-const POSTGRES = process.env.TEST_DATABASE_URL;
 
 let mailbox;
 before(async () => {

@@ -6,6 +6,7 @@ import {
   assertTakesWrites,
   fillMarket,
 } from '../testing/fullMarket.js';
+import { needsPostgres, POSTGRES } from '../testing/harness.js';
 import { refuse, succeed } from '../testing/serverProcess.js';
 import {
   filesIn,
@@ -14,9 +15,6 @@ import {
   withDatabase,
   withServer,
 } from '../testing/storage.js';
-
-const POSTGRES = process.env.TEST_DATABASE_URL;
-const needsPostgres = { skip: !POSTGRES && 'needs TEST_DATABASE_URL' };
 
 async function placesFor(t) {
   const embedded = await storageFor(t);

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { findMinio, startMinio } from '../../scripts/minio.js';
 import { photoFolderIn } from '../media/diskStore.js';
 import { answersOf, fillMarket } from '../testing/fullMarket.js';
+import { POSTGRES } from '../testing/harness.js';
 import { refuse, succeed } from '../testing/serverProcess.js';
 import {
   filesIn,
@@ -13,7 +14,6 @@ import {
   withServer,
 } from '../testing/storage.js';
 
-const POSTGRES = process.env.TEST_DATABASE_URL;
 const needsBoth = {
   skip: !(POSTGRES && findMinio()) && 'needs TEST_DATABASE_URL and MinIO',
 };

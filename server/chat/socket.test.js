@@ -5,7 +5,7 @@ import WebSocket from 'ws';
 import { HOUR, MINUTE } from '../../rules/limits.js';
 import { inTransaction } from '../db/transaction.js';
 import { sendToUsers } from '../live/hub.js';
-import { startServer } from '../testing/harness.js';
+import { needsPostgres, startServer } from '../testing/harness.js';
 import { connectSocket, socketUrl } from '../testing/socket.js';
 import { HEARTBEAT_INTERVAL, MAX_SOCKETS_PER_USER } from './switchboard.js';
 
@@ -77,7 +77,7 @@ test('every device of both people hears of a message and of its reading', async 
 
 test(
   'a message and a sign-out reach sockets on another server of the same database',
-  { skip: !process.env.TEST_DATABASE_URL && 'needs PostgreSQL' },
+  needsPostgres,
   async t => {
     const second = await startServer({ ...server.env, PORT: '0' });
     t.after(second.close);

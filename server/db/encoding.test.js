@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { sql } from 'kysely';
+import { needsPostgres, POSTGRES } from '../testing/harness.js';
 import { refuse } from '../testing/serverProcess.js';
 import {
   rowsIn,
@@ -10,19 +9,8 @@ import {
   withServer,
 } from '../testing/storage.js';
 
-const POSTGRES = process.env.TEST_DATABASE_URL;
-const needsPostgres = { skip: !POSTGRES && 'needs PostgreSQL' };
-
-async function databaseIn(t, encoding) {
-  const name = `test_${randomUUID()}`;
-  const administer = statement =>
-    withDatabase({ DATABASE_URL: POSTGRES }, db => statement.execute(db));
-  await administer(
-    sql`create database ${sql.id(name)} template template0 locale 'C' encoding ${sql.lit(encoding)}`,
-  );
-  t.after(() => administer(sql`drop database ${sql.id(name)} with (force)`));
-  return new URL(name, POSTGRES).href;
-}
+const databaseIn = async (t, encoding) =>
+  (await storageFor(t, POSTGRES, encoding)).DATABASE_URL;
 
 test(
   'a LATIN1 database is refused before anything is written',

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { readConfig } from '../config.js';
 import { createServer } from '../createServer.js';
 import { createClient, TARIFA } from '../testing/client.js';
+import { needsPostgres, POSTGRES } from '../testing/harness.js';
 import { refuse, succeed } from '../testing/serverProcess.js';
 import { say } from '../testing/socket.js';
 import {
@@ -17,8 +18,6 @@ import {
 } from '../testing/storage.js';
 import { isPostgres } from './connect.js';
 import { migrate, migrationsOf } from './migrate.js';
-
-const POSTGRES = process.env.TEST_DATABASE_URL;
 
 // What goes with the rows in migration009.sql.
 const WRITTEN_AT = 1799235366146;
@@ -111,7 +110,7 @@ test('a database of the first release opens whole', async t => {
 
 test(
   'it also moves to PostgreSQL without being migrated itself',
-  { skip: !POSTGRES && 'needs TEST_DATABASE_URL' },
+  needsPostgres,
   async t => {
     const moved = await storageFor(t, POSTGRES);
     const embedded = { DATA_DIR: moved.DATA_DIR };

@@ -7,6 +7,9 @@ import { readConfig } from '../config.js';
 import { createServer } from '../createServer.js';
 import { createClient, signUp } from './client.js';
 
+export const POSTGRES = process.env.TEST_DATABASE_URL;
+export const needsPostgres = { skip: !POSTGRES && 'needs TEST_DATABASE_URL' };
+
 async function administer(connectionString, statement) {
   const client = new pg.Client({ connectionString });
   await client.connect();
@@ -14,15 +17,16 @@ async function administer(connectionString, statement) {
 }
 
 /** Empty storage: `{settings, remove}`. It is on PostgreSQL if `postgresUrl` names a server. */
-export async function createStorage(
-  postgresUrl = process.env.TEST_DATABASE_URL,
-) {
+export async function createStorage(postgresUrl = POSTGRES, encoding) {
   const settings = {
     DATA_DIR: await mkdtemp(join(tmpdir(), 'kitegear-test-')),
   };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (postgresUrl) {
-    await administer(postgresUrl, `create database ${name}`);
+    const options = encoding
+      ? `template template0 locale 'C' encoding '${encoding}'`
+      : '';
+    await administer(postgresUrl, `create database ${name} ${options}`);
     settings.DATABASE_URL = new URL(name, postgresUrl).href;
   }
   return {

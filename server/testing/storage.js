@@ -4,8 +4,8 @@ import { connect } from '../db/connect.js';
 import { createStorage, startServer } from './harness.js';
 
 /** Empty storage that goes when the test ends: embedded, or on the PostgreSQL at `postgresUrl`. */
-export async function storageFor(t, postgresUrl = null) {
-  const storage = await createStorage(postgresUrl);
+export async function storageFor(t, postgresUrl = null, encoding) {
+  const storage = await createStorage(postgresUrl, encoding);
   t.after(() => storage.remove());
   return { DATABASE_URL: '', ...storage.settings };
 }
